@@ -1,0 +1,111 @@
+import { addDays, countDaysBetween } from '@marsa/domain/dates';
+import { readBody } from '../actors.js';
+
+const CUSTOMERS = [
+  {
+    name: 'Al Noor Trading',
+    email: 'finance@alnoor.example',
+    trn: '100730112000003',
+    address: 'Baniyas Road, Deira, Dubai',
+  },
+  {
+    name: 'Dune Coffee',
+    email: 'hello@dunecoffee.example',
+    trn: '100951274000003',
+    address: 'Al Wasl Road, Jumeirah, Dubai',
+  },
+  {
+    name: 'Harbour Clinics',
+    email: 'payables@harbour.example',
+    trn: '100264908000003',
+    address: 'Corniche Road, Abu Dhabi',
+  },
+  {
+    name: 'Falcon Events',
+    email: 'accounts@falcon.example',
+    address: 'Warehouse 12, Al Quoz, Dubai',
+  },
+  {
+    name: 'Creek Logistics LLC',
+    email: 'ap@creeklogistics.example',
+    trn: '100518366000003',
+    address: 'Industrial Area 6, Sharjah',
+  },
+];
+
+const SERVICES = [
+  { description: 'Brand identity', qty: '1', unitPrice: '25000.00' },
+  { description: 'Packaging design', qty: '3', unitPrice: '5000.00' },
+  { description: 'Website design, per day', qty: '8', unitPrice: '2400.00' },
+  { description: 'Monthly design retainer', qty: '1', unitPrice: '12000.00' },
+];
+
+const INVOICE_INTERVAL_DAYS = 10;
+const UNPAID_INVOICE_COUNT = 4;
+
+function buildInvoice(customer, issueDate, service) {
+  return {
+    customerId: customer.id,
+    issueDate,
+    dueDate: addDays(issueDate, 30),
+    lines: [{ ...service, vatRate: '5' }],
+  };
+}
+
+export async function seedInvoices({
+  owner,
+  agent,
+  currentDate,
+  firstMonth,
+  setDate,
+}) {
+  const customers = [];
+  for (const customer of CUSTOMERS) {
+    customers.push(await readBody(owner.post('/customers', customer)));
+  }
+  const payByCard = (invoice, amount, date) => {
+    setDate(date);
+    return readBody(
+      agent.post('/gateway/paid').send({
+        linkId: invoice.payLinkId,
+        amount,
+        ref: `charge-${invoice.number}`,
+      }),
+    );
+  };
+
+  const invoiceCount = Math.floor(
+    countDaysBetween(firstMonth, currentDate) / INVOICE_INTERVAL_DAYS,
+  );
+  for (let index = 0; index < invoiceCount; index += 1) {
+    const laterInvoiceCount = invoiceCount - index - 1;
+    const issueDate = addDays(
+      currentDate,
+      -laterInvoiceCount * INVOICE_INTERVAL_DAYS - 4,
+    );
+    setDate(issueDate);
+    const draft = await readBody(
+      owner.post(
+        '/invoices',
+        buildInvoice(
+          customers[index % customers.length],
+          issueDate,
+          SERVICES[index % SERVICES.length],
+        ),
+      ),
+    );
+    const invoice = await readBody(owner.post(`/invoices/${draft.id}/send`));
+    if (laterInvoiceCount >= UNPAID_INVOICE_COUNT) {
+      await payByCard(invoice, invoice.total, addDays(issueDate, 18));
+    } else if (laterInvoiceCount === 1) {
+      await payByCard(invoice, '5000.00', addDays(issueDate, 6));
+    }
+  }
+  setDate(currentDate);
+  await readBody(
+    owner.post(
+      '/invoices',
+      buildInvoice(customers[4], currentDate, SERVICES[1]),
+    ),
+  );
+}

@@ -1,0 +1,70 @@
+openapi: 3.0.3
+info:
+  title: Marsa API
+  version: 1.0.0
+  description: |
+    Money and quantities are decimal strings, and calendar dates are YYYY-MM-DD.
+    This contract fixes shapes; the schemas of @marsa/domain normalise and check values.
+    `x-roles` lists the roles that may call an operation. Without it, a GET is open to both roles
+    and any other method to clients only.
+servers:
+  - url: /
+security:
+  - bearerToken: []
+components:
+  securitySchemes:
+    bearerToken: { type: http, scheme: bearer }
+paths:
+  # Health
+  /health:
+    $ref: 'openapi/health.yaml#/paths/health'
+
+  # Auth
+  /auth/code:
+    $ref: 'openapi/auth.yaml#/paths/code'
+  /auth/verify:
+    $ref: 'openapi/auth.yaml#/paths/verify'
+  /auth/sign-out:
+    $ref: 'openapi/auth.yaml#/paths/signOut'
+  /me:
+    $ref: 'openapi/auth.yaml#/paths/me'
+
+  # Companies
+  /companies:
+    $ref: 'openapi/companies.yaml#/paths/companies'
+  /companies/{companyId}:
+    $ref: 'openapi/companies.yaml#/paths/company'
+
+  # Cases
+  /formations:
+    $ref: 'openapi/cases.yaml#/paths/formations'
+  /companies/{companyId}/cases:
+    $ref: 'openapi/cases.yaml#/paths/cases'
+  /companies/{companyId}/cases/{caseId}:
+    $ref: 'openapi/cases.yaml#/paths/case'
+
+  # Customers
+  /companies/{companyId}/customers:
+    $ref: 'openapi/customers.yaml#/paths/customers'
+  /companies/{companyId}/customers/{customerId}:
+    $ref: 'openapi/customers.yaml#/paths/customer'
+
+  # Invoices
+  /companies/{companyId}/unpaid-totals:
+    $ref: 'openapi/invoices.yaml#/paths/unpaidTotals'
+  /companies/{companyId}/invoices:
+    $ref: 'openapi/invoices.yaml#/paths/invoices'
+  /companies/{companyId}/invoices/{invoiceId}:
+    $ref: 'openapi/invoices.yaml#/paths/invoice'
+  /companies/{companyId}/invoices/{invoiceId}/send:
+    $ref: 'openapi/invoices.yaml#/paths/send'
+
+  # Ledger
+  /companies/{companyId}/transactions:
+    $ref: 'openapi/ledger.yaml#/paths/transactions'
+
+  # Reports
+  /companies/{companyId}/reports/profit-and-loss:
+    $ref: 'openapi/reports.yaml#/paths/profitAndLoss'
+  /companies/{companyId}/reports/balance-sheet:
+    $ref: 'openapi/reports.yaml#/paths/balanceSheet'

@@ -1,0 +1,55 @@
+import express from 'express';
+import helmet from 'helmet';
+import { createSessionGuard } from './auth/guards.js';
+import { createAccountRouter, createSignInRouter } from './auth/routes.js';
+import { createCasesRouter } from './cases/routes.js';
+import { createCompanyGuard } from './companies/guards.js';
+import { createCompaniesRouter } from './companies/routes.js';
+import { createCustomersRouter } from './customers/routes.js';
+import { createContractValidator, parseJsonBody } from './http/contract.js';
+import { handleError } from './http/errorHandler.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import { createPayPageRouter } from './invoices/payPage/routes.js';
+import { createInvoicesRouter } from './invoices/routes.js';
+import { createLedgerRouter } from './ledger/routes.js';
+import { createReportsRouter } from './reports/routes.js';
+
+/** @param dependencies The result of createDependencies. */
+export function createApp(dependencies) {
+  const { config, logger, pool } = dependencies;
+  const validateContract = [parseJsonBody, createContractValidator()];
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(logger), helmet(), (_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+
+  // Public routes.
+  app.get('/health', validateContract, async (_request, response) => {
+    await pool.query('SELECT 1');
+    response.json({ status: 'ok' });
+  });
+  app.use(createSignInRouter(dependencies, validateContract));
+  app.use(createPayPageRouter(dependencies));
+
+  // Everything below needs a session; everything under a company needs access to that company.
+  app.use(createSessionGuard(dependencies));
+  app.use('/companies/:companyId', createCompanyGuard(dependencies));
+  app.use(validateContract);
+
+  app.use(createAccountRouter(dependencies));
+  app.use(createCompaniesRouter(dependencies));
+
+  app.use(createCasesRouter(dependencies));
+
+  app.use(createCustomersRouter(dependencies));
+  app.use(createInvoicesRouter(dependencies));
+
+  app.use(createLedgerRouter(dependencies));
+  app.use(createReportsRouter(dependencies));
+
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,53 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+const types = new pg.TypeOverrides();
+// pg would otherwise parse a calendar date as local midnight.
+types.setTypeParser(pg.types.builtins.DATE, date => date);
+
+export function createPool(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    max: 16,
+    types,
+  });
+  // Without listeners, a dropped connection is an unhandled "error" event that ends the process.
+  const logConnectionError = error =>
+    logger.warn({ error }, 'PostgreSQL connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}
+
+export async function checkConnection(pool) {
+  try {
+    await pool.query('SELECT 1');
+  } catch (error) {
+    const { host } = new URL(pool.options.connectionString);
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${host} (${error.message || error.code}); check DATABASE_URL.`,
+      { cause: error },
+    );
+  }
+}
+
+/** Runs `callback(client)` in one SQL transaction and returns its result. */
+export async function runInTransaction(pool, callback) {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query('BEGIN');
+    const result = await callback(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => {
+      isConnectionBroken = true;
+    });
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}

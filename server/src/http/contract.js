@@ -1,0 +1,33 @@
+import { fileURLToPath } from 'node:url';
+import { parseInput } from '@marsa/domain/fields';
+import express from 'express';
+import OpenApiValidator from 'express-openapi-validator';
+import { createValidationError } from './errors.js';
+
+export const CONTRACT_PATH = fileURLToPath(
+  new URL('../../openapi.yaml', import.meta.url),
+);
+
+export const parseJsonBody = express.json({ limit: '1mb' });
+
+/** Checks the shape of every request and response against openapi.yaml. */
+export function createContractValidator() {
+  return OpenApiValidator.middleware({
+    apiSpec: CONTRACT_PATH,
+    $refParser: { mode: 'dereference' },
+    ajvFormats: { mode: 'full' },
+    validateRequests: { allErrors: true },
+    validateResponses: true,
+    // The session guard has already checked the token.
+    validateSecurity: false,
+  });
+}
+
+/** Normalises `input` with a schema of @marsa/domain, or throws a 422 with its field errors. */
+export function requireValidInput(schema, input, context) {
+  const { values, fieldErrors } = parseInput(schema, input, context);
+  if (fieldErrors) {
+    throw createValidationError(fieldErrors);
+  }
+  return values;
+}

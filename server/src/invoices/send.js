@@ -1,0 +1,95 @@
+import { randomBytes } from 'node:crypto';
+import {
+  getPostingDate,
+  getSendErrorCode,
+  getSettlementStatus,
+  isTaxInvoice,
+} from '@marsa/domain/invoices';
+import { ZERO_AMOUNT } from '@marsa/domain/money';
+import { runWithCompanyLock } from '../companies/lock.js';
+import { allocateDocumentNumber } from '../companies/queries.js';
+import {
+  createRuleError,
+  createUnavailableError,
+  requireFound,
+} from '../http/errors.js';
+import { enqueueJob } from '../jobs/queue.js';
+import { postJournalEntry } from '../ledger/journal.js';
+import { buildBalanceLines, buildSaleLines } from './postings.js';
+import { findInvoice, updateInvoice } from './queries.js';
+
+async function createPayLinkId(paymentGateway, invoice) {
+  try {
+    return paymentGateway
+      ? (await paymentGateway.createLink(invoice)).linkId
+      : null;
+  } catch (error) {
+    throw createUnavailableError(
+      'pay_link_failed',
+      `PaymentGateway.createLink failed for invoice ${invoice.id}`,
+      error,
+    );
+  }
+}
+
+/** Numbers, freezes, posts and e-mails a draft in one SQL transaction. A repeated call changes nothing. */
+export function sendInvoice(
+  { pool, clock, paymentGateway },
+  companyId,
+  invoiceId,
+) {
+  return runWithCompanyLock(pool, companyId, async (client, company) => {
+    const invoice = requireFound(
+      await findInvoice(client, companyId, invoiceId),
+      'invoice',
+    );
+    if (invoice.settlementStatus !== 'draft') {
+      return invoice;
+    }
+    const errorCode = getSendErrorCode(
+      company,
+      invoice,
+      clock.getCurrentDate(),
+    );
+    if (errorCode) {
+      throw createRuleError(
+        errorCode,
+        `Invoice ${invoiceId} cannot be sent: ${errorCode}`,
+      );
+    }
+    const number = await allocateDocumentNumber(client, companyId, 'INV');
+    const isTaxDocument = isTaxInvoice(company, invoice);
+    const changes = {
+      number,
+      settlementStatus: getSettlementStatus(invoice),
+      isTaxInvoice: isTaxDocument,
+      supplier: {
+        name: company.legalName,
+        address: company.address,
+        trn: isTaxDocument ? company.trn : null,
+        iban: company.iban,
+      },
+      recipient: invoice.recipient,
+      payToken: randomBytes(24).toString('base64url'),
+      payLinkId: await createPayLinkId(paymentGateway, { ...invoice, number }),
+      sentAt: clock.getCurrentTime(),
+    };
+    await updateInvoice(client, invoiceId, changes);
+    await postJournalEntry(client, {
+      companyId,
+      invoiceId,
+      source: 'invoice',
+      date: getPostingDate(invoice),
+      lines: [
+        ...buildBalanceLines(ZERO_AMOUNT, invoice.total),
+        ...buildSaleLines(invoice.lines),
+      ],
+    });
+    await enqueueJob(client, 'send_invoice_email', {
+      companyId,
+      invoiceId,
+      ownerId: company.ownerId,
+    });
+    return findInvoice(client, companyId, invoiceId);
+  });
+}

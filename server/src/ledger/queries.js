@@ -1,0 +1,55 @@
+import { isValidDate } from '@marsa/domain/dates';
+import {
+  buildValues,
+  empty,
+  queryRow,
+  queryRows,
+  sql,
+} from '../database/query.js';
+import { buildPage, isIntegerKey, parseCursor } from '../http/pagination.js';
+
+const TRANSACTION_COLUMNS = sql`
+  id, company_id, source, date, direction, category, amount, vat_amount, tax_treatment,
+  description, counterparty, attachment_key, invoice_id, version`;
+
+export function findTransaction(
+  database,
+  companyId,
+  transactionId,
+  { includeDeleted = false } = {},
+) {
+  return queryRow(
+    database,
+    sql`
+    SELECT ${TRANSACTION_COLUMNS} FROM transactions
+    WHERE company_id = ${companyId} AND id = ${transactionId} AND (${includeDeleted} OR NOT is_deleted)`,
+  );
+}
+
+export async function listTransactions(
+  database,
+  companyId,
+  { startDate, endDate, limit, cursor },
+) {
+  const sortKey = parseCursor(cursor, [isValidDate, isIntegerKey]);
+  const rows = await queryRows(
+    database,
+    sql`
+    SELECT ${TRANSACTION_COLUMNS}, ARRAY[date::text, position::text] AS sort_key
+    FROM transactions
+    WHERE company_id = ${companyId} AND NOT is_deleted
+      ${startDate ? sql`AND date >= ${startDate}` : empty}
+      ${endDate ? sql`AND date <= ${endDate}` : empty}
+      ${sortKey ? sql`AND (date, position) < (${sortKey[0]}, ${sortKey[1]})` : empty}
+    ORDER BY date DESC, position DESC
+    LIMIT ${limit + 1}`,
+  );
+  return buildPage(rows, limit);
+}
+
+export function insertTransaction(client, transaction) {
+  return queryRow(
+    client,
+    sql`INSERT INTO transactions ${buildValues(transaction)} RETURNING ${TRANSACTION_COLUMNS}`,
+  );
+}

@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  createTransaction,
+  getAccountBalances,
+  getProfitAndLoss,
+  postTransaction,
+} from '../support/ledger.js';
+import { startTestServer } from '../support/testServer.js';
+
+const server = await startTestServer();
+
+test('reports a net profit of 600 for revenue of 1,000 and rent of 400', async () => {
+  const owner = await server.createOwner();
+  await createTransaction(owner, {
+    direction: 'income',
+    category: 'revenue',
+    amount: '1000.00',
+  });
+  await createTransaction(owner, { category: 'rent', amount: '400.00' });
+
+  assert.equal(
+    (await getProfitAndLoss(owner, '2027-05-01', '2027-05-31')).netProfit,
+    '600.00',
+  );
+});
+
+test('counts only the days inside a range that starts and ends in mid-month', async () => {
+  const owner = await server.createOwner();
+  const amountsByDate = {
+    '2027-02-09': '1',
+    '2027-02-10': '10',
+    '2027-03-15': '100',
+    '2027-04-20': '1000',
+    '2027-04-21': '10000',
+  };
+  for (const [date, amount] of Object.entries(amountsByDate)) {
+    await createTransaction(owner, { date, amount });
+  }
+
+  const { months } = await getProfitAndLoss(owner, '2027-02-10', '2027-04-20');
+
+  assert.deepEqual(
+    months.map(month => month.totalCosts),
+    ['10.00', '100.00', '1000.00'],
+  );
+});
+
+test('keeps recoverable VAT out of the cost', async () => {
+  const owner = await server.createOwner();
+
+  await createTransaction(owner, { amount: '5250.00', vatAmount: '250.00' });
+
+  assert.deepEqual(await getAccountBalances(owner, '2027-05-31'), {
+    cash: '-5250.00',
+    vat: '250.00',
+    retained_profit: '-5000.00',
+  });
+});
+
+test("counts an unregistered company's VAT as cost", async () => {
+  const owner = await server.createOwner({ vatRegistered: false });
+
+  await createTransaction(owner, { amount: '5250.00', vatAmount: '250.00' });
+
+  assert.equal(
+    (await getProfitAndLoss(owner, '2027-05-01', '2027-05-31')).totalCosts,
+    '5250.00',
+  );
+});
+
+test('rejects VAT on a sale of an unregistered company', async () => {
+  const owner = await server.createOwner({ vatRegistered: false });
+
+  const response = await postTransaction(owner, {
+    direction: 'income',
+    category: 'revenue',
+    vatAmount: '5.00',
+  });
+
+  assert.deepEqual(response.body.fields, {
+    vatAmount: 'vat_charged_unregistered',
+  });
+});

@@ -1,0 +1,15 @@
+import { createSetupCase } from './cases.js';
+import { createCustomer, createDraft } from './invoices.js';
+
+/**
+ * One factory per path parameter of openapi.yaml: `({ server, owner, advisor, ids }) => id` of a
+ * record in the owner's company. `ids` holds the records of the path's earlier parameters.
+ */
+export const recordFactories = {
+  companyId: ({ owner }) => owner.company.id,
+
+  caseId: async ({ owner }) => (await createSetupCase(owner)).id,
+
+  customerId: async ({ owner }) => (await createCustomer(owner)).id,
+  invoiceId: async ({ owner }) => (await createDraft(owner)).id,
+};
