@@ -1,0 +1,21 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { RefreshControl, ScrollView } from 'react-native';
+import { useRefresh } from '../hooks/useRefresh';
+import { layout } from '../styles/layout';
+
+/** The padded body of a screen that shows server data. A pull refetches what is on screen. */
+export default function ScrollContent({ children }) {
+  const queryClient = useQueryClient();
+  const refreshProps = useRefresh(() =>
+    queryClient.refetchQueries({ type: 'active' }),
+  );
+  return (
+    <ScrollView
+      refreshControl={<RefreshControl {...refreshProps} />}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={layout.screenContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}

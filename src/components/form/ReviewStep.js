@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../styles/colors';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/spacing';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+
+/** Lists the answers of a step form. With `onEdit(stepIndex)`, each step has an Edit link. */
+export default function ReviewStep({ steps, values, onEdit }) {
+  const { t } = useTranslation();
+  return (
+    <Card isList style={onEdit && styles.outlined}>
+      {steps.map((step, stepIndex) => {
+        const label = t(`${step.textKey}.label`);
+        return (
+          <View key={step.textKey} style={[layout.fieldRow, styles.row]}>
+            <View style={layout.fill}>
+              <AppText variant="caption" secondary>
+                {label}
+              </AppText>
+              {step.summarize(t, values).map((line, lineIndex) => (
+                <AppText key={lineIndex}>{line}</AppText>
+              ))}
+            </View>
+            {onEdit && (
+              <Button
+                variant="link"
+                label={t('common.edit')}
+                aria-label={`${t('common.edit')}: ${label}`}
+                onPress={() => onEdit(stepIndex)}
+              />
+            )}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlined: { borderWidth: 1, borderColor: colors.track },
+  row: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,144 @@
+import { parseInput } from '@marsa/domain/fields';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../styles/spacing';
+import AppText from '../AppText';
+import Button from '../Button';
+import ErrorNotice from '../ErrorNotice';
+import Notice from '../Notice';
+import Screen from '../Screen';
+import SegmentedProgress from '../SegmentedProgress';
+import FormBody from './FormBody';
+import ReviewStep from './ReviewStep';
+import { useForm } from './useForm';
+import { useSavedProgress } from './useSavedProgress';
+
+const isFieldOfStep = (step, path) =>
+  step.fieldNames.includes(path.split(/[.[]/)[0]);
+
+function LoadedStepForm({
+  title,
+  steps,
+  schema,
+  initialValues,
+  savedProgress,
+  onSubmit,
+  onSuccess,
+}) {
+  const { t } = useTranslation();
+  const { progress, saveProgress, clearProgress } = savedProgress;
+  const [requestId] = useState(progress?.requestId ?? createUuid);
+  const [stepIndex, setStepIndex] = useState(progress?.stepIndex ?? 0);
+  const form = useForm({
+    schema,
+    initialValues: { ...initialValues, ...progress?.values },
+    onSubmit: values => onSubmit(values, requestId),
+    onSuccess: async result => {
+      await clearProgress();
+      onSuccess(result);
+    },
+  });
+  const step = steps[stepIndex];
+  const stepCount = steps.length + 1;
+
+  const storeProgress = useEffectEvent(saveProgress);
+  useEffect(() => {
+    storeProgress({ requestId, stepIndex, values: form.values });
+  }, [requestId, stepIndex, form.values]);
+
+  function openStep(index) {
+    form.hideErrors();
+    setStepIndex(index);
+  }
+
+  function openNextStep() {
+    const { fieldErrors = {} } = parseInput(schema, form.values);
+    if (Object.keys(fieldErrors).some(path => isFieldOfStep(step, path))) {
+      form.showErrors(fieldErrors);
+    } else {
+      openStep(stepIndex + 1);
+    }
+  }
+
+  const stepErrorText = step?.getErrorText?.(t, form);
+  const footer = (
+    <>
+      {stepErrorText ? <Notice tone="danger" message={stepErrorText} /> : null}
+      {!step && <ErrorNotice error={form.formError} />}
+      <View style={layout.row}>
+        {stepIndex > 0 && (
+          <Button
+            variant="secondary"
+            label={t('common.previous')}
+            onPress={() => openStep(stepIndex - 1)}
+          />
+        )}
+        <Button
+          label={t(step ? 'common.continue' : 'stepForm.submit')}
+          isLoading={form.isSubmitting}
+          onPress={step ? openNextStep : form.submit}
+          style={layout.fill}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Screen
+      isPlain
+      title={title}
+      footer={footer}
+      trailing={
+        <AppText variant="caption" secondary>
+          {t('stepForm.position', { step: stepIndex + 1, total: stepCount })}
+        </AppText>
+      }
+      subheader={
+        <View style={styles.progress}>
+          <SegmentedProgress
+            segmentCount={stepCount}
+            filledCount={stepIndex + 1}
+          />
+        </View>
+      }
+    >
+      <FormBody key={stepIndex} form={form}>
+        <View>
+          <AppText role="heading" variant="title">
+            {t(`${step?.textKey ?? 'stepForm.review'}.title`)}
+          </AppText>
+          <AppText secondary>
+            {t(`${step?.textKey ?? 'stepForm.review'}.description`)}
+          </AppText>
+        </View>
+        {step ? (
+          <step.Fields />
+        ) : (
+          <ReviewStep steps={steps} values={form.values} onEdit={openStep} />
+        )}
+      </FormBody>
+    </Screen>
+  );
+}
+
+/**
+ * A form in steps with a final review. Its progress is stored under `progressName` until it is submitted.
+ *
+ * A step is `{ textKey, fieldNames, Fields, summarize(t, values), getErrorText?(t, form) }`. `textKey`
+ * holds its `title`, `description` and `label` strings. `onSubmit(values, requestId)` gets an id that
+ * stays the same across retries.
+ */
+export default function StepForm({ progressName, ...props }) {
+  const savedProgress = useSavedProgress(progressName);
+  return savedProgress.progress === undefined ? (
+    <Screen isPlain title={props.title} />
+  ) : (
+    <LoadedStepForm {...props} savedProgress={savedProgress} />
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: spacing.lg },
+});

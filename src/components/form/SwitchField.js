@@ -1,0 +1,34 @@
+import { StyleSheet, Switch, View } from 'react-native';
+import { colors } from '../../styles/colors';
+import { layout } from '../../styles/layout';
+import { sizes } from '../../styles/spacing';
+import AppText from '../AppText';
+import FieldMessage from './FieldMessage';
+import { useField } from './FormContext';
+
+export default function SwitchField({ name, label, hint }) {
+  const field = useField(name);
+  return (
+    <View
+      ref={field.viewRef}
+      collapsable={false}
+      style={[layout.row, styles.field]}
+    >
+      <View style={layout.fill}>
+        <AppText weight="bold">{label}</AppText>
+        <FieldMessage errorCode={field.errorCode} hint={hint} />
+      </View>
+      <Switch
+        aria-label={label}
+        value={Boolean(field.value)}
+        onValueChange={field.setValue}
+        trackColor={{ false: colors.border, true: colors.primary }}
+        thumbColor={colors.surface}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { minHeight: sizes.touchTarget },
+});

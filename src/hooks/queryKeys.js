@@ -1,0 +1,4 @@
+export const COMPANY_LIST_KEY = ['companyList'];
+
+/** Every query of a company starts with this key, so one invalidation refreshes all of them. */
+export const getCompanyKey = companyId => ['companies', companyId];

@@ -1,0 +1,43 @@
+import accountAr from './ar/account.json';
+import accountEn from './en/account.json';
+import activitiesAr from './ar/activities.json';
+import activitiesEn from './en/activities.json';
+import booksAr from './ar/books.json';
+import booksEn from './en/books.json';
+import casesAr from './ar/cases.json';
+import casesEn from './en/cases.json';
+import commonAr from './ar/common.json';
+import commonEn from './en/common.json';
+import companiesAr from './ar/companies.json';
+import companiesEn from './en/companies.json';
+import customersAr from './ar/customers.json';
+import customersEn from './en/customers.json';
+import homeAr from './ar/home.json';
+import homeEn from './en/home.json';
+import invoicesAr from './ar/invoices.json';
+import invoicesEn from './en/invoices.json';
+import jurisdictionsAr from './ar/jurisdictions.json';
+import jurisdictionsEn from './en/jurisdictions.json';
+import reportsAr from './ar/reports.json';
+import reportsEn from './en/reports.json';
+import servicesAr from './ar/services.json';
+import servicesEn from './en/services.json';
+import syncAr from './ar/sync.json';
+import syncEn from './en/sync.json';
+
+/** One file per feature and language. They merge into one tree, so each adds its own `errors`. */
+export const STRING_BUNDLES = [
+  { en: accountEn, ar: accountAr },
+  { en: activitiesEn, ar: activitiesAr },
+  { en: booksEn, ar: booksAr },
+  { en: casesEn, ar: casesAr },
+  { en: commonEn, ar: commonAr },
+  { en: companiesEn, ar: companiesAr },
+  { en: customersEn, ar: customersAr },
+  { en: homeEn, ar: homeAr },
+  { en: invoicesEn, ar: invoicesAr },
+  { en: jurisdictionsEn, ar: jurisdictionsAr },
+  { en: reportsEn, ar: reportsAr },
+  { en: servicesEn, ar: servicesAr },
+  { en: syncEn, ar: syncAr },
+];

@@ -1,0 +1,43 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCompanyId } from '../hooks/useSession';
+import { booksScreens } from '../screens/client/books/screens';
+import { companyScreens } from '../screens/client/companies/screens';
+import { customerScreens } from '../screens/client/customers/screens';
+import { invoiceScreens } from '../screens/client/invoices/screens';
+import { serviceScreens } from '../screens/client/services/screens';
+import { accountScreens } from '../screens/common/account/screens';
+import { caseScreens } from '../screens/common/cases/screens';
+import AppStack from './AppStack';
+import ClientTabs from './ClientTabs';
+
+const SCREENS = {
+  ClientTabs,
+  ...accountScreens,
+  ...companyScreens,
+
+  ...serviceScreens,
+  ...caseScreens,
+
+  ...customerScreens,
+  ...invoiceScreens,
+
+  ...booksScreens,
+};
+
+export default function SignedInStack() {
+  const queryClient = useQueryClient();
+  const companyId = useCompanyId();
+  // Screens stay mounted behind one another, so returning to one would not refetch it otherwise.
+  const refetchStaleQueries = () =>
+    queryClient.refetchQueries(
+      { type: 'active', stale: true },
+      { cancelRefetch: false },
+    );
+  return (
+    <AppStack
+      screens={SCREENS}
+      initialRouteName={companyId ? 'ClientTabs' : 'CompanyPicker'}
+      onStateChange={refetchStaleQueries}
+    />
+  );
+}

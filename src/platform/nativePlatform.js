@@ -1,0 +1,19 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Config from 'react-native-config';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { createConnectivity } from './connectivity';
+import NativeDatePicker from './NativeDatePicker';
+import { applyLayoutDirection, getDeviceLanguage } from './locale';
+import { tokenStore } from './tokenStore';
+
+/** @type {import('./PlatformContext').Platform} */
+export const nativePlatform = {
+  apiUrl: Config.API_URL,
+  deviceLanguage: getDeviceLanguage(),
+  safeAreaMetrics: initialWindowMetrics,
+  tokenStore,
+  storage: createAsyncStorage('marsa'),
+  connectivity: createConnectivity(Config.API_URL),
+  applyLayoutDirection,
+  DatePicker: NativeDatePicker,
+};

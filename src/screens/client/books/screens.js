@@ -1,0 +1,3 @@
+import TransactionEditorScreen from './TransactionEditorScreen';
+
+export const booksScreens = { TransactionEditor: TransactionEditorScreen };

@@ -1,0 +1,65 @@
+import {
+  EMIRATES,
+  FREE_ZONES,
+  OTHER_FREE_ZONE,
+} from '@marsa/domain/jurisdictions';
+import { useTranslation } from 'react-i18next';
+import { useFormContext } from '../../../components/form/FormContext';
+import SelectField from '../../../components/form/SelectField';
+import TextField from '../../../components/form/TextField';
+
+function listFreeZoneOptions(t) {
+  const zoneOptions = FREE_ZONES.map(zone => ({
+    value: zone.id,
+    label: t(`freeZones.${zone.id}`),
+    description: [
+      t(`emirates.${zone.emirate}`),
+      ...zone.focus.map(focus => t(`zoneFocus.${focus}`)),
+    ].join(' · '),
+  }));
+  return [
+    ...zoneOptions,
+    { value: OTHER_FREE_ZONE, label: t('freeZones.other') },
+  ];
+}
+
+export default function JurisdictionFields({ jurisdictionType }) {
+  const { t } = useTranslation();
+  const { values } = useFormContext();
+  const emirateOptions = EMIRATES.map(value => ({
+    value,
+    label: t(`emirates.${value}`),
+  }));
+  if (jurisdictionType === 'mainland') {
+    return (
+      <SelectField
+        name="jurisdiction"
+        label={t('company.emirate')}
+        options={emirateOptions}
+      />
+    );
+  }
+  return (
+    <>
+      <SelectField
+        name="jurisdiction"
+        label={t('company.types.freezone')}
+        options={listFreeZoneOptions(t)}
+      />
+      {values.jurisdiction === OTHER_FREE_ZONE && (
+        <>
+          <TextField
+            name="otherZoneName"
+            kind="name"
+            label={t('company.otherZoneName')}
+          />
+          <SelectField
+            name="otherZoneEmirate"
+            label={t('company.emirate')}
+            options={emirateOptions}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import Avatar from '../../../components/Avatar';
+import ListRow from '../../../components/ListRow';
+import SyncBadge from '../../../components/SyncBadge';
+
+export default function CustomerRow({ customer, ...props }) {
+  const trailing = customer.syncState && (
+    <SyncBadge syncState={customer.syncState} />
+  );
+  return (
+    <ListRow
+      leading={<Avatar name={customer.name} />}
+      title={customer.name}
+      subtitle={customer.email}
+      trailing={trailing}
+      {...props}
+    />
+  );
+}

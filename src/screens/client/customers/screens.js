@@ -1,0 +1,3 @@
+import CustomersScreen from './CustomersScreen';
+
+export const customerScreens = { Customers: CustomersScreen };

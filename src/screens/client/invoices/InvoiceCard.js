@@ -1,0 +1,66 @@
+import { countDaysBetween } from '@marsa/domain/dates';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import { useFormat } from '../../../hooks/useFormat';
+import { layout } from '../../../styles/layout';
+import { getCurrentDate } from '../../../utils/currentDate';
+import InvoiceStatusBadge from './InvoiceStatusBadge';
+
+function getProgressText(t, format, invoice) {
+  switch (invoice.status) {
+    case 'sent':
+      return t('invoices.dueOn', {
+        date: format.formatShortDate(invoice.dueDate),
+      });
+    case 'partially_paid':
+      return t('invoices.amountLeft', {
+        amount: format.formatAmount(invoice.balance),
+      });
+    case 'overdue':
+      return t('invoices.daysLate', {
+        count: countDaysBetween(invoice.dueDate, getCurrentDate()),
+      });
+    default:
+      return invoice.syncState
+        ? t('invoices.savedOnPhone')
+        : format.formatShortDate(invoice.issueDate);
+  }
+}
+
+function InvoiceCard({ invoice }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const screenName =
+    invoice.status === 'draft' ? 'InvoiceEditor' : 'InvoiceDetail';
+  return (
+    <Card
+      onPress={() => navigation.navigate(screenName, { invoiceId: invoice.id })}
+      style={styles.card}
+    >
+      <View style={layout.fieldRow}>
+        <AppText weight="bold" numberOfLines={2} style={layout.fill}>
+          {invoice.customerName}
+        </AppText>
+        <AppText weight="bold">{format.formatMoney(invoice.total)}</AppText>
+      </View>
+      <View style={layout.row}>
+        <AppText variant="caption" secondary style={layout.fill}>
+          {invoice.number ?? t('invoices.statuses.draft')} ·{' '}
+          {getProgressText(t, format, invoice)}
+        </AppText>
+        <InvoiceStatusBadge invoice={invoice} />
+      </View>
+    </Card>
+  );
+}
+
+export default memo(InvoiceCard);
+
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+});

@@ -1,0 +1,7 @@
+import InvoiceEditorScreen from './editor/InvoiceEditorScreen';
+import InvoiceDetailScreen from './InvoiceDetailScreen';
+
+export const invoiceScreens = {
+  InvoiceEditor: InvoiceEditorScreen,
+  InvoiceDetail: InvoiceDetailScreen,
+};

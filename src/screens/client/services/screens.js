@@ -1,0 +1,7 @@
+import ServiceRequestScreen from './ServiceRequestScreen';
+import StartCompanyScreen from './StartCompanyScreen';
+
+export const serviceScreens = {
+  ServiceRequest: ServiceRequestScreen,
+  StartCompany: StartCompanyScreen,
+};

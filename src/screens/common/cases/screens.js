@@ -1,0 +1,3 @@
+import CaseDetailScreen from './CaseDetailScreen';
+
+export const caseScreens = { CaseDetail: CaseDetailScreen };

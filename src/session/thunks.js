@@ -1,0 +1,77 @@
+import {
+  companySelected,
+  sessionEnded,
+  sessionStarted,
+  userChanged,
+} from '../redux/slices/sessionSlice';
+import {
+  clearUserStorage,
+  getUserKey,
+  readJson,
+  USER_KEY,
+  writeJson,
+} from './storage';
+
+const getActiveCompanyKey = user => getUserKey(user.id, 'activeCompanyId');
+
+/** Opens the stored session, if there is one, without the network. */
+export const restoreSession =
+  () =>
+  async (dispatch, _getState, { tokenStore, storage }) => {
+    const [token, user] = await Promise.all([
+      tokenStore.getToken(),
+      readJson(storage, USER_KEY),
+    ]);
+    if (token && user) {
+      dispatch(
+        sessionStarted({
+          token,
+          user,
+          activeCompanyId: await storage.getItem(getActiveCompanyKey(user)),
+        }),
+      );
+    }
+  };
+
+export const startSession =
+  ({ token, user }) =>
+  async (dispatch, _getState, { tokenStore, storage }) => {
+    await writeJson(storage, USER_KEY, user);
+    await tokenStore.setToken(token);
+    dispatch(sessionStarted({ token, user }));
+  };
+
+/** Handles a 401. The user's stored data stays, so queued changes sync after they sign in again. */
+export const expireSession =
+  () =>
+  async (dispatch, _getState, { tokenStore }) => {
+    dispatch(sessionEnded({ hasExpired: true }));
+    await tokenStore.clearToken();
+  };
+
+export const endSession =
+  () =>
+  async (dispatch, getState, { tokenStore, storage }) => {
+    const { user } = getState().session;
+    dispatch(sessionEnded({ hasExpired: false }));
+    await tokenStore.clearToken();
+    await storage.removeItem(USER_KEY);
+    await clearUserStorage(storage, user.id);
+  };
+
+export const saveUser =
+  user =>
+  async (dispatch, _getState, { storage }) => {
+    dispatch(userChanged(user));
+    await writeJson(storage, USER_KEY, user);
+  };
+
+export const selectCompany =
+  companyId =>
+  async (dispatch, getState, { storage }) => {
+    dispatch(companySelected(companyId));
+    await storage.setItem(
+      getActiveCompanyKey(getState().session.user),
+      companyId,
+    );
+  };

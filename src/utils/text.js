@@ -1,0 +1,18 @@
+/** True when any of `texts` contains `search`, ignoring case. An empty search matches everything. */
+export function containsText(texts, search) {
+  return (
+    !search ||
+    texts.some(text => text?.toLowerCase().includes(search.toLowerCase()))
+  );
+}
+
+export function getInitials(name) {
+  const letters = (name.match(/[\p{L}\p{N}]+/gu) ?? []).map(
+    word => [...word][0],
+  );
+  // Two Arabic initials would join into a word.
+  return letters
+    .slice(0, /[\u0600-\u06FF]/.test(name) ? 1 : 2)
+    .join('')
+    .toUpperCase();
+}
