@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { createSignedInPhone, fill, press } from '../support/renderApp';
+
+async function openEditorWithCustomer() {
+  const phone = await createSignedInPhone();
+  phone.server.addRecord(`${phone.companyPath}/customers`, {
+    name: 'Falcon Events',
+    email: 'accounts@falcon.example',
+    address: 'Al Quoz',
+  });
+  phone.start();
+  await press('Invoices', 'tab');
+  await press('New invoice');
+  await press('Choose a customer');
+  await press(/Falcon Events/);
+  return phone;
+}
+
+test('keeps the issue date over three saves on a device in Los Angeles', async () => {
+  const { server } = await openEditorWithCustomer();
+  await press(/^Issue date/);
+  await fill('Date picker', '2027-04-01');
+
+  for (let saveIndex = 0; saveIndex < 3; saveIndex += 1) {
+    await press('Save draft');
+    await press(/^Draft ·/);
+    await screen.findByRole('button', { name: 'Issue date: 1 Apr 2027' });
+  }
+
+  const savedDates = server.requests
+    .filter(({ body }) => body.issueDate)
+    .map(({ body }) => body.issueDate);
+  expect(savedDates).toEqual(['2027-04-01', '2027-04-01', '2027-04-01']);
+});
+
+test('explains an ambiguous price instead of guessing', async () => {
+  await openEditorWithCustomer();
+  await press('Add an item');
+  await fill('Unit price', '12,50');
+
+  await press('Done');
+
+  expect(await screen.findByText(/Use a dot for decimals/)).toBeOnTheScreen();
+});
+
+test('asks before leaving a changed invoice', async () => {
+  await openEditorWithCustomer();
+
+  await press('Go back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,0 +1,53 @@
+import { TextInput } from 'react-native';
+
+export function createMemoryStorage() {
+  const items = new Map();
+  return {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+    removeItem: async key => items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+  };
+}
+
+function createConnectivity() {
+  const listeners = new Set();
+  let isOnline = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach(listener => listener(isOnline));
+    },
+  };
+}
+
+/** Selects the date that a test types into it. */
+function TestDatePicker({ onSelect }) {
+  return <TextInput aria-label="Date picker" onChangeText={onSelect} />;
+}
+
+export function createTestPlatform(overrides) {
+  const keychain = createMemoryStorage();
+  return {
+    deviceLanguage: 'en',
+    safeAreaMetrics: {
+      frame: { x: 0, y: 0, width: 390, height: 844 },
+      insets: { top: 47, right: 0, bottom: 34, left: 0 },
+    },
+    tokenStore: {
+      getToken: () => keychain.getItem('token'),
+      setToken: token => keychain.setItem('token', token),
+      clearToken: () => keychain.removeItem('token'),
+    },
+    storage: createMemoryStorage(),
+    connectivity: createConnectivity(),
+    applyLayoutDirection: jest.fn(),
+    DatePicker: TestDatePicker,
+    ...overrides,
+  };
+}

@@ -1,0 +1,20 @@
+import { createRoot } from 'react-dom/client';
+import { View } from 'react-native';
+import App from '../App';
+import { layout } from '../src/styles/layout';
+import {
+  browserPlatform,
+  getLayoutDirection,
+} from './platform/browserPlatform';
+
+const direction = getLayoutDirection();
+Object.assign(document.documentElement, {
+  dir: direction,
+  lang: direction === 'rtl' ? 'ar' : 'en',
+});
+
+createRoot(document.getElementById('root')).render(
+  <View dir={direction} style={layout.fill}>
+    <App platform={browserPlatform} />
+  </View>,
+);

@@ -1,0 +1,44 @@
+import BrowserDatePicker from './BrowserDatePicker';
+
+const TOKEN_KEY = 'preview:token';
+const DIRECTION_KEY = 'preview:direction';
+
+export const getLayoutDirection = () =>
+  localStorage.getItem(DIRECTION_KEY) ?? 'ltr';
+
+function subscribeToConnectivity(listener) {
+  const notify = () => listener(navigator.onLine);
+  const abortController = new AbortController();
+  window.addEventListener('online', notify, { signal: abortController.signal });
+  window.addEventListener('offline', notify, {
+    signal: abortController.signal,
+  });
+  notify();
+  return () => abortController.abort();
+}
+
+/** @type {import('../../src/platform/PlatformContext').Platform} */
+export const browserPlatform = {
+  apiUrl: `${location.origin}/api`,
+  deviceLanguage: navigator.language.startsWith('ar') ? 'ar' : 'en',
+  tokenStore: {
+    getToken: async () => localStorage.getItem(TOKEN_KEY),
+    setToken: async token => localStorage.setItem(TOKEN_KEY, token),
+    clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  storage: {
+    getItem: async key => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async key => localStorage.removeItem(key),
+    getAllKeys: async () => Object.keys(localStorage),
+  },
+  connectivity: { subscribe: subscribeToConnectivity },
+  applyLayoutDirection(isRtl) {
+    const direction = isRtl ? 'rtl' : 'ltr';
+    if (direction !== getLayoutDirection()) {
+      localStorage.setItem(DIRECTION_KEY, direction);
+      location.reload();
+    }
+  },
+  DatePicker: BrowserDatePicker,
+};

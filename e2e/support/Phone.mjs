@@ -1,0 +1,85 @@
+/** Drives the preview as a user: by role, label and visible text. The topmost match wins. */
+export class Phone {
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** Opens the app, signed in as `actor` and on its company when one is given. */
+  async open(actor) {
+    if (actor) {
+      const { token, user, company } = actor;
+      const items = {
+        'preview:token': token,
+        currentUser: JSON.stringify(user),
+        ...(company && { [`user:${user.id}:activeCompanyId`]: company.id }),
+      };
+      await this.page.goto(new URL('api/health', process.env.PREVIEW_URL).href);
+      await this.page.evaluate(
+        entries => Object.assign(localStorage, entries),
+        items,
+      );
+    }
+    await this.page.goto(process.env.PREVIEW_URL);
+  }
+
+  /** A string `name` must match exactly. */
+  getControl(name, role = 'button') {
+    return this.page.getByRole(role, { name, exact: true }).last();
+  }
+
+  getText(text) {
+    return this.page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .last();
+  }
+
+  /** Finds a ValueRow by its "label: value" accessibility label. */
+  getValueRow(label, value) {
+    return this.page
+      .getByLabel(`${label}: ${value}`, { exact: true })
+      .filter({ visible: true })
+      .last();
+  }
+
+  press(name, role) {
+    return this.getControl(name, role).click();
+  }
+
+  pressText(text) {
+    return this.getText(text).click();
+  }
+
+  openTab(name) {
+    return this.press(name, 'tab');
+  }
+
+  fill(label, text) {
+    return this.getControl(label, 'textbox').fill(text);
+  }
+
+  openPicker(label) {
+    return this.press(new RegExp(`^${label.replace(/[()?]/g, '\\$&')}(:|$)`));
+  }
+
+  /** Picks an option of a select field, through its search box when `isSearchable`. */
+  async select(label, optionText, { isSearchable } = {}) {
+    await this.openPicker(label);
+    const sheet = this.page.getByRole('dialog').last();
+    if (isSearchable) {
+      await sheet.getByRole('textbox').fill(optionText);
+    }
+    await sheet.getByText(optionText, { exact: true }).first().click();
+  }
+
+  async pickDate(label, date) {
+    await this.openPicker(label);
+    await this.page.locator('input[type=date]').fill(date);
+    await this.page
+      .getByRole('dialog')
+      .last()
+      .getByRole('button')
+      .last()
+      .click();
+  }
+}

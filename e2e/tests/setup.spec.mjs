@@ -1,0 +1,72 @@
+import { expect, test } from '../support/fixtures.mjs';
+
+async function fillShareholder(phone, fullName, share) {
+  await phone.fill('Full name, as in the passport', fullName);
+  await phone.select('Nationality', 'Jordan', { isSearchable: true });
+  await phone.fill('Share', share);
+}
+
+async function fillSetupForm(phone, [firstShare, secondShare]) {
+  await phone.select('Free zone', 'DMCC');
+  await phone.select('Legal form', 'FZCO');
+  await phone.press('Continue');
+  await phone.fill('First choice', 'Dune Signal');
+  await phone.fill('Second choice', 'Dune Works');
+  await phone.fill('Third choice', 'Dune Systems');
+  await phone.press('Continue');
+  await phone.select('Add an activity', 'Software development', {
+    isSearchable: true,
+  });
+  await phone.press('Continue');
+  await fillShareholder(phone, 'Layla Mansour', firstShare);
+  await phone.press('Add a shareholder');
+  await fillShareholder(phone, 'Arjun Mehta', secondShare);
+  await phone.press('Continue');
+}
+
+async function openSetupFormFromHome(phone, backend) {
+  await phone.open(await backend.createOwner());
+  await phone.press('Start a request');
+  await phone.pressText('Free zone setup');
+}
+
+test('acceptance 2: a free zone request with shares of 60 and 40 shows on Home as submitted', async ({
+  phone,
+  backend,
+}) => {
+  await openSetupFormFromHome(phone, backend);
+  await fillSetupForm(phone, ['60', '40']);
+
+  await phone.press('Submit request');
+  await expect(phone.getText('With the authority')).toBeVisible();
+  await phone.press('Go back');
+  await phone.openTab('Home');
+
+  await expect(
+    phone.getControl(/Free zone setup.*Dune Signal.*Submitted/),
+  ).toBeVisible();
+});
+
+test('acceptance 3: shares of 60 and 30 block the request', async ({
+  phone,
+  backend,
+}) => {
+  await openSetupFormFromHome(phone, backend);
+
+  await fillSetupForm(phone, ['60', '30']);
+
+  await expect(
+    phone.getText('Shares must total 100%. They add up to 90%.'),
+  ).toBeVisible();
+  await expect(phone.getControl('Submit request')).toBeHidden();
+});
+
+test('"Start a company" ends on the new case', async ({ phone, backend }) => {
+  await phone.open(await backend.createUser());
+  await phone.press('Start a company');
+  await fillSetupForm(phone, ['60', '40']);
+
+  await phone.press('Submit request');
+
+  await expect(phone.getText(/^Dune Signal · C-\d+$/)).toBeVisible();
+});

@@ -1,0 +1,22 @@
+// West of UTC, so that a calendar date that passes through local time shifts and fails its test.
+process.env.TZ = 'America/Los_Angeles';
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: [
+    '<rootDir>/__tests__',
+    '<rootDir>/src',
+    '<rootDir>/dev',
+    '<rootDir>/server/domain/src',
+  ],
+  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  globalSetup: './dev/writeApiContract.js',
+  testTimeout: 60000,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  moduleNameMapper: {
+    '^(yup|decimal\\.js|dayjs(?:/.*)?)$': '<rootDir>/node_modules/$1',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|uuid|standard-navigation))',
+  ],
+};
