@@ -35,6 +35,12 @@ parameters:
     }
   version: { name: version, in: query, schema: { $ref: '#/schemas/Version' } }
 responses:
+  File:
+    description: The file's bytes, with its name in Content-Disposition.
+    content:
+      application/pdf: { schema: { type: string, format: binary } }
+      image/jpeg: { schema: { type: string, format: binary } }
+      image/png: { schema: { type: string, format: binary } }
   Error:
     description: >
       401 without a session, 403 for the wrong role, 404 for another company's record, 409 for a

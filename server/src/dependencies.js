@@ -2,6 +2,7 @@ import { createClock } from './adapters/clock.js';
 import { createLogger } from './adapters/logger.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createPool } from './database/pool.js';
+import { createDiskFileStore } from './files/diskFileStore.js';
 
 /**
  * Builds what routes and jobs receive. `paymentGateway` is null until a vendor's adapter is passed
@@ -15,6 +16,7 @@ export function createDependencies(config, overrides = {}) {
     clock: createClock(),
     pool: createPool(config.databaseUrl, logger),
     mailer: createSmtpMailer(config),
+    fileStore: createDiskFileStore(config.fileDirectory),
     paymentGateway: null,
     ...overrides,
   };

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { parseInput } from '@marsa/domain/fields';
+import { MAX_FILE_SIZE_BYTES } from '@marsa/domain/uploads';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import { createValidationError } from './errors.js';
@@ -10,6 +11,17 @@ export const CONTRACT_PATH = fileURLToPath(
 
 export const parseJsonBody = express.json({ limit: '1mb' });
 
+/** Options of multer, which buffers the one file of a multipart request in memory. */
+export const UPLOAD_OPTIONS = {
+  defParamCharset: 'utf8',
+  limits: {
+    fileSize: MAX_FILE_SIZE_BYTES,
+    files: 1,
+    fields: 20,
+    fieldSize: 64 * 1024,
+  },
+};
+
 /** Checks the shape of every request and response against openapi.yaml. */
 export function createContractValidator() {
   return OpenApiValidator.middleware({
@@ -17,6 +29,7 @@ export function createContractValidator() {
     $refParser: { mode: 'dereference' },
     ajvFormats: { mode: 'full' },
     validateRequests: { allErrors: true },
+    fileUploader: UPLOAD_OPTIONS,
     validateResponses: true,
     // The session guard has already checked the token.
     validateSecurity: false,

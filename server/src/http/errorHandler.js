@@ -1,3 +1,4 @@
+import { MAX_FILE_SIZE_BYTES } from '@marsa/domain/uploads';
 import {
   ApiError,
   createNotFoundError,
@@ -11,6 +12,9 @@ const FIELD_CODES_BY_KEYWORD = {
 };
 // PostgreSQL cannot store U+0000 in text (22021) or jsonb (22P05), nor a lone surrogate in jsonb (22P02).
 const INVALID_TEXT_SQL_STATES = ['22021', '22P05', '22P02'];
+// The contract validator drops the error codes of its multipart parser, which leaves only these messages.
+const MALFORMED_MULTIPART_MESSAGE =
+  /^(Unexpected end of form|Malformed (part header|content type)|Request aborted)$/;
 
 /** Converts the contract validator's "/body/lines/0/qty" to the form path "lines[0].qty". */
 function toFieldPath(pointer) {
@@ -52,6 +56,21 @@ function convertError(error) {
       413,
       'body_too_large',
       `The JSON body exceeds ${error.limit} bytes`,
+    );
+  }
+  if (error.status === 413) {
+    return new ApiError(
+      413,
+      'file_too_large',
+      `An upload is one file of at most ${MAX_FILE_SIZE_BYTES} bytes`,
+      { fields: { file: 'file_too_large' } },
+    );
+  }
+  if (MALFORMED_MULTIPART_MESSAGE.test(error.message)) {
+    return new ApiError(
+      422,
+      'malformed_request',
+      'The multipart body cannot be parsed',
     );
   }
   if (error.status === 400) {
