@@ -35,6 +35,12 @@ paths:
   /companies/{companyId}:
     $ref: 'openapi/companies.yaml#/paths/company'
 
+  # People
+  /companies/{companyId}/people:
+    $ref: 'openapi/people.yaml#/paths/people'
+  /companies/{companyId}/people/{personId}:
+    $ref: 'openapi/people.yaml#/paths/person'
+
   # Cases
   /formations:
     $ref: 'openapi/cases.yaml#/paths/formations'

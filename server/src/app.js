@@ -12,6 +12,7 @@ import { createRequestLogger } from './http/requestLogger.js';
 import { createPayPageRouter } from './invoices/payPage/routes.js';
 import { createInvoicesRouter } from './invoices/routes.js';
 import { createLedgerRouter } from './ledger/routes.js';
+import { createPeopleRouter } from './people/routes.js';
 import { createReportsRouter } from './reports/routes.js';
 
 /** @param dependencies The result of createDependencies. */
@@ -41,6 +42,8 @@ export function createApp(dependencies) {
 
   app.use(createAccountRouter(dependencies));
   app.use(createCompaniesRouter(dependencies));
+
+  app.use(createPeopleRouter(dependencies));
 
   app.use(createCasesRouter(dependencies));
 

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 import { createJurisdictionFields } from './companies.js';
 import {
+  createBooleanField,
   createChoiceField,
   createDecimalField,
   createIdentifierField,
@@ -13,6 +14,12 @@ export const TRADE_NAME_COUNT = 3;
 export const MAX_ACTIVITIES = 10;
 export const MAX_SHAREHOLDERS = 50;
 export const FREE_ZONE_LEGAL_FORMS = ['fze', 'fzco', 'fz_llc', 'branch'];
+export const MAINLAND_LEGAL_FORMS = [
+  'llc',
+  'sole_establishment',
+  'civil_company',
+  'branch',
+];
 
 const RESTRICTED_WORDS =
   /\b(allah|god|uae|emirates|dubai|abu dhabi|sharjah|ajman|fujairah|ras al khaimah|umm al quwain|international|global|government|ministry)\b|الله|الإمارات|دبي|أبوظبي|الشارقة|العالمية|الدولية/i;
@@ -41,6 +48,7 @@ const shareholderSchema = yup.object({
   share: createDecimalField({ decimalPlaces: 2, max: '100' }).required(
     'required',
   ),
+  isResident: createBooleanField(),
 });
 
 function hasDistinctNames(tradeNames) {
@@ -50,23 +58,39 @@ function hasDistinctNames(tradeNames) {
   return new Set(names).size === names.length;
 }
 
-const createListField = itemSchema =>
+function hasAllowedOwnerCount(shareholders, { parent }) {
+  return parent.legalForm !== 'sole_establishment' || shareholders.length <= 1;
+}
+
+export const createListField = itemSchema =>
   yup.array(itemSchema).typeError('invalid').default([]);
 
-export const freeZoneSetupSchema = yup.object({
-  ...createJurisdictionFields('freezone'),
-  legalForm: createChoiceField(FREE_ZONE_LEGAL_FORMS).required('required'),
-  tradeNames: createListField(createTextField().required('required'))
-    .length(TRADE_NAME_COUNT, 'trade_names_required')
-    .test('distinct', 'trade_names_not_distinct', hasDistinctNames),
-  activities: createListField(createTextField().required('required'))
-    .min(1, 'activities_required')
-    .max(MAX_ACTIVITIES, 'too_many_activities'),
-  shareholders: createListField(shareholderSchema)
-    .max(MAX_SHAREHOLDERS, 'too_many_shareholders')
-    .test(
-      'total',
-      'shares_must_total_100',
-      shareholders => compareAmounts(sumShares(shareholders), 100) === 0,
-    ),
-});
+function createSetupSchema(jurisdictionType, legalForms) {
+  return yup.object({
+    ...createJurisdictionFields(jurisdictionType),
+    legalForm: createChoiceField(legalForms).required('required'),
+    tradeNames: createListField(createTextField().required('required'))
+      .length(TRADE_NAME_COUNT, 'trade_names_required')
+      .test('distinct', 'trade_names_not_distinct', hasDistinctNames),
+    activities: createListField(createTextField().required('required'))
+      .min(1, 'activities_required')
+      .max(MAX_ACTIVITIES, 'too_many_activities'),
+    shareholders: createListField(shareholderSchema)
+      .max(MAX_SHAREHOLDERS, 'too_many_shareholders')
+      .test('ownerCount', 'single_owner_required', hasAllowedOwnerCount)
+      .test(
+        'total',
+        'shares_must_total_100',
+        shareholders => compareAmounts(sumShares(shareholders), 100) === 0,
+      ),
+  });
+}
+
+export const freeZoneSetupSchema = createSetupSchema(
+  'freezone',
+  FREE_ZONE_LEGAL_FORMS,
+);
+export const mainlandSetupSchema = createSetupSchema(
+  'mainland',
+  MAINLAND_LEGAL_FORMS,
+);

@@ -1,5 +1,6 @@
 import { createSetupCase } from './cases.js';
 import { createCustomer, createDraft } from './invoices.js';
+import { createPerson } from './people.js';
 
 /**
  * One factory per path parameter of openapi.yaml: `({ server, owner, advisor, ids }) => id` of a
@@ -7,6 +8,7 @@ import { createCustomer, createDraft } from './invoices.js';
  */
 export const recordFactories = {
   companyId: ({ owner }) => owner.company.id,
+  personId: async ({ owner }) => (await createPerson(owner)).id,
 
   caseId: async ({ owner }) => (await createSetupCase(owner)).id,
 

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { getStatusFromExpiry, personSchema } from '@marsa/domain/people';
+import { runWithCompanyLock } from '../companies/lock.js';
+import { requireValidInput } from '../http/contract.js';
+import { createRuleError, requireFound } from '../http/errors.js';
+import {
+  findPerson,
+  findPersonByPassport,
+  insertPerson,
+  updatePerson,
+} from './queries.js';
+
+async function requireUnusedPassport(client, companyId, personId, passportNo) {
+  const holder = await findPersonByPassport(client, companyId, passportNo);
+  if (holder && holder.id !== personId) {
+    throw createRuleError(
+      'passport_in_use',
+      `Person ${holder.id} has the same passportNo`,
+      'passportNo',
+    );
+  }
+}
+
+/** Only a case ends the status "in_progress". */
+const getEditedStatus = (status, expiryDate) =>
+  status === 'in_progress' ? status : getStatusFromExpiry(expiryDate);
+
+export function createPerson(
+  { pool },
+  companyId,
+  { id = randomUUID(), ...input },
+) {
+  const values = requireValidInput(personSchema, input);
+  return runWithCompanyLock(pool, companyId, async client => {
+    const existingPerson = await findPerson(client, companyId, id);
+    if (existingPerson) {
+      return existingPerson;
+    }
+    await requireUnusedPassport(client, companyId, id, values.passportNo);
+    return insertPerson(client, {
+      id,
+      companyId,
+      ...values,
+      visaStatus: getStatusFromExpiry(values.visaExpiry),
+      eidStatus: getStatusFromExpiry(values.eidExpiry),
+    });
+  });
+}
+
+export function editPerson({ pool }, companyId, personId, input) {
+  return runWithCompanyLock(pool, companyId, async client => {
+    const person = requireFound(
+      await findPerson(client, companyId, personId),
+      'person',
+    );
+    const values = requireValidInput(personSchema, input);
+    await requireUnusedPassport(
+      client,
+      companyId,
+      person.id,
+      values.passportNo,
+    );
+    return updatePerson(client, personId, {
+      ...values,
+      visaStatus: getEditedStatus(person.visaStatus, values.visaExpiry),
+      eidStatus: getEditedStatus(person.eidStatus, values.eidExpiry),
+    });
+  });
+}
