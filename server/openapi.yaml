@@ -55,6 +55,10 @@ paths:
   /companies/{companyId}/customers/{customerId}:
     $ref: 'openapi/customers.yaml#/paths/customer'
 
+  # Invoice documents
+  /companies/{companyId}/invoices/{invoiceId}/emails:
+    $ref: 'openapi/invoiceDocuments.yaml#/paths/emails'
+
   # Invoices
   /companies/{companyId}/unpaid-totals:
     $ref: 'openapi/invoices.yaml#/paths/unpaidTotals'

@@ -9,6 +9,7 @@ import { createCustomersRouter } from './customers/routes.js';
 import { createContractValidator, parseJsonBody } from './http/contract.js';
 import { handleError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
+import { createInvoiceEmailsRouter } from './invoices/emails/routes.js';
 import { createPayPageRouter } from './invoices/payPage/routes.js';
 import { createInvoicesRouter } from './invoices/routes.js';
 import { createLedgerRouter } from './ledger/routes.js';
@@ -48,6 +49,7 @@ export function createApp(dependencies) {
   app.use(createCasesRouter(dependencies));
 
   app.use(createCustomersRouter(dependencies));
+  app.use(createInvoiceEmailsRouter(dependencies));
   app.use(createInvoicesRouter(dependencies));
 
   app.use(createLedgerRouter(dependencies));

@@ -14,6 +14,8 @@ import customersAr from './ar/customers.json';
 import customersEn from './en/customers.json';
 import homeAr from './ar/home.json';
 import homeEn from './en/home.json';
+import invoiceDocumentsAr from './ar/invoiceDocuments.json';
+import invoiceDocumentsEn from './en/invoiceDocuments.json';
 import invoicesAr from './ar/invoices.json';
 import invoicesEn from './en/invoices.json';
 import jurisdictionsAr from './ar/jurisdictions.json';
@@ -35,6 +37,7 @@ export const STRING_BUNDLES = [
   { en: companiesEn, ar: companiesAr },
   { en: customersEn, ar: customersAr },
   { en: homeEn, ar: homeAr },
+  { en: invoiceDocumentsEn, ar: invoiceDocumentsAr },
   { en: invoicesEn, ar: invoicesAr },
   { en: jurisdictionsEn, ar: jurisdictionsAr },
   { en: reportsEn, ar: reportsAr },

@@ -9,15 +9,19 @@ const renderLayout = Handlebars.compile(
 /**
  * Renders the branded HTML part and the text part of an e-mail. Every value is escaped.
  * @param {{ language: string, heading: string, paragraphs: string[], highlight?: string,
- *   action?: { label: string, url: string }, note?: string }} content
+ *   highlightLabel?: string, details?: { label: string, value: string }[],
+ *   action?: { label: string, url: string }, note?: string, senderName?: string }} content
+ *   `senderName` replaces the brand in the header, for an e-mail that a company sends to its customer.
  */
 export function renderEmail(content) {
   const { language, heading, paragraphs, highlight, action, note } = content;
+  const { highlightLabel, details, senderName } = content;
   const t = getTranslator(language);
   const textBlocks = [
     heading,
     ...paragraphs,
-    highlight,
+    highlightLabel ? `${highlightLabel}: ${highlight}` : highlight,
+    details?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
     action && `${action.label}: ${action.url}`,
     note,
   ];
@@ -25,7 +29,8 @@ export function renderEmail(content) {
     html: renderLayout({
       ...content,
       direction: getDirection(language),
-      brand: t('brand'),
+      endSide: getDirection(language) === 'rtl' ? 'left' : 'right',
+      brand: senderName ?? t('brand'),
       footer: t('emailFooter'),
     }),
     text: textBlocks.filter(Boolean).join('\n\n'),

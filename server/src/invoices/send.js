@@ -13,8 +13,8 @@ import {
   createUnavailableError,
   requireFound,
 } from '../http/errors.js';
-import { enqueueJob } from '../jobs/queue.js';
 import { postJournalEntry } from '../ledger/journal.js';
+import { queueInvoiceEmail } from './emails/queue.js';
 import { buildBalanceLines, buildSaleLines } from './postings.js';
 import { findInvoice, updateInvoice } from './queries.js';
 
@@ -85,10 +85,10 @@ export function sendInvoice(
         ...buildSaleLines(invoice.lines),
       ],
     });
-    await enqueueJob(client, 'send_invoice_email', {
-      companyId,
-      invoiceId,
-      ownerId: company.ownerId,
+    await queueInvoiceEmail(client, {
+      invoice,
+      kind: 'invoice',
+      createdAt: changes.sentAt,
     });
     return findInvoice(client, companyId, invoiceId);
   });

@@ -6,3 +6,9 @@ export const tasks = {
   ...invoiceTasks,
   ...notificationTasks,
 };
+
+/**
+ * Recurring runs of `tasks`, each `{ task, match }`. `match` is a cron expression in UTC, so
+ * '0 5 * * *' is 09:00 in the UAE. One instance enqueues each run. Tests start a run with enqueueJob.
+ */
+export const schedules = [];

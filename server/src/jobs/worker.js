@@ -1,5 +1,14 @@
-import { Logger, run, runMigrations, runOnce } from 'graphile-worker';
-import { tasks } from './tasks.js';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  runMigrations,
+  runOnce,
+} from 'graphile-worker';
+import { schedules, tasks } from './tasks.js';
+
+// A run that was missed while no instance was up starts at the next start-up, up to 12 hours late.
+const CRON_OPTIONS = { backfillPeriod: 12 * 60 * 60 * 1000 };
 
 function buildRunnerOptions(dependencies) {
   const { logger, pool } = dependencies;
@@ -26,7 +35,9 @@ export function startWorker(dependencies) {
   return run({
     ...buildRunnerOptions(dependencies),
     concurrency: 4,
-    crontab: '',
+    parsedCronItems: parseCronItems(
+      schedules.map(schedule => ({ options: CRON_OPTIONS, ...schedule })),
+    ),
   });
 }
 

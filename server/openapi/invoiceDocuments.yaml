@@ -1,0 +1,40 @@
+paths:
+  emails:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+      - $ref: 'invoices.yaml#/parameters/invoiceId'
+    post:
+      operationId: sendInvoiceEmail
+      description: >
+        Queues the invoice again, or a reminder, to the customer's current address. A reminder needs
+        an overdue invoice, and goes once a day. A company can send 500 invoice e-mails a day.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [kind]
+              properties:
+                id: { $ref: 'common.yaml#/schemas/Id' }
+                kind: { type: string, enum: [invoice, reminder] }
+            example: { kind: invoice }
+      responses:
+        '201':
+          description: The queued e-mail.
+          content:
+            application/json:
+              schema: { $ref: '#/schemas/InvoiceEmail' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+schemas:
+  InvoiceEmail:
+    type: object
+    required: [id, kind, recipientEmail, isAutomatic, status, createdAt]
+    properties:
+      id: { $ref: 'common.yaml#/schemas/Id' }
+      kind: { type: string, enum: [invoice, reminder, receipt, credit_note] }
+      recipientEmail: { type: string }
+      isAutomatic: { type: boolean }
+      status: { type: string, enum: [queued, sent, undeliverable, cancelled] }
+      createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
+      sentAt: { type: string, format: date-time, nullable: true }
