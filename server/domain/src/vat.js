@@ -1,7 +1,7 @@
 import { scaleAmount } from './money.js';
+import { VAT_RULES } from './taxRates.js';
 
-/** The standard rate in percent, effective from 2018-01-01. */
-export const STANDARD_VAT_RATE = '5';
+export const STANDARD_VAT_RATE = VAT_RULES.standardRate;
 
 export function calculateVatOnNet(netAmount) {
   return scaleAmount(netAmount, STANDARD_VAT_RATE, 100);
