@@ -56,3 +56,13 @@ input[type='date'] {
   border-radius: 12px;
   font: 16px 'Lato-Regular';
 }
+
+.pdf-frame {
+  flex: 1;
+  border: 0;
+}
+
+.pdf-page {
+  margin: 12px;
+  box-shadow: 0 1px 4px rgb(0 0 0 / 18%);
+}

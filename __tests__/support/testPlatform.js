@@ -1,4 +1,5 @@
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
+import { createTestFiles } from './testFiles';
 
 export function createMemoryStorage() {
   const items = new Map();
@@ -31,6 +32,10 @@ function TestDatePicker({ onSelect }) {
   return <TextInput aria-label="Date picker" onChangeText={onSelect} />;
 }
 
+function TestPdfView({ uri, label, onError }) {
+  return <View testID={uri} aria-label={label} onError={onError} />;
+}
+
 export function createTestPlatform(overrides) {
   const keychain = createMemoryStorage();
   return {
@@ -47,7 +52,11 @@ export function createTestPlatform(overrides) {
     storage: createMemoryStorage(),
     connectivity: createConnectivity(),
     applyLayoutDirection: jest.fn(),
+    files: createTestFiles(),
+    shareText: jest.fn(async () => {}),
+    openSettings: jest.fn(async () => {}),
     DatePicker: TestDatePicker,
+    PdfView: TestPdfView,
     ...overrides,
   };
 }

@@ -1,4 +1,6 @@
 import BrowserDatePicker from './BrowserDatePicker';
+import { browserFiles } from './browserFiles';
+import BrowserPdfView from './BrowserPdfView';
 
 const TOKEN_KEY = 'preview:token';
 const DIRECTION_KEY = 'preview:direction';
@@ -40,5 +42,9 @@ export const browserPlatform = {
       location.reload();
     }
   },
+  files: browserFiles,
+  shareText: async text => console.info('Shared text:', text),
+  openSettings: async () => console.info('Opened the system settings'),
   DatePicker: BrowserDatePicker,
+  PdfView: BrowserPdfView,
 };

@@ -72,6 +72,13 @@ export class Phone {
     await sheet.getByText(optionText, { exact: true }).first().click();
   }
 
+  /** Picks `{ name, mimeType, buffer }` through "Choose a file" in the open attachment sheet. */
+  async attachFile(file) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.press(/^(Choose a file|اختيار ملف)$/);
+    await (await fileChooser).setFiles(file);
+  }
+
   async pickDate(label, date) {
     await this.openPicker(label);
     await this.page.locator('input[type=date]').fill(date);

@@ -1,4 +1,4 @@
-import createOpenApiClient from 'openapi-fetch';
+import createOpenApiClient, { defaultPathSerializer } from 'openapi-fetch';
 
 export const REQUEST_TIMEOUT_MS = 15000;
 
@@ -24,56 +24,121 @@ export function isTransientError({ status }) {
   );
 }
 
+/** A proxy may answer with HTML, and a 204 has no body. */
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+const serializeFields = fields =>
+  Object.fromEntries(
+    Object.entries(fields)
+      .filter(([, value]) => value !== undefined && value !== null)
+      .map(([name, value]) => [name, String(value)]),
+  );
+
+/** Runs `send({ signal, restartTimeout })`, and aborts it after REQUEST_TIMEOUT_MS without progress. */
+async function sendWithTimeout(description, send) {
+  const abortController = new AbortController();
+  let timeoutId;
+  function restartTimeout() {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+  }
+  restartTimeout();
+  try {
+    return await send({ signal: abortController.signal, restartTimeout });
+  } catch ({ code, message }) {
+    // No retry brings a missing local file back, so that error is not transient.
+    throw code === 'file_unreadable'
+      ? new ApiError({ status: 422, code, message })
+      : createOfflineError(`${description} received no response: ${message}`);
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}
+
 /**
- * Returns `{ get, post, put, patch, delete }`. Each takes a path of openapi.yaml and
- * `{ path, query, body }`, and resolves to the response body or rejects with an ApiError.
+ * Returns `{ get, post, put, patch, delete, upload, download }`, which reject with an ApiError. The first
+ * five take a path of openapi.yaml and `{ path, query, body }`, and resolve to the response body.
  */
-export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
+export function createApiClient({ baseUrl, files, getToken, onUnauthorized }) {
   /** @type {import('openapi-fetch').Client<import('./schema').paths>} */
   const openApiClient = createOpenApiClient({ baseUrl });
 
-  async function sendRequest(method, route, { path, query, body } = {}) {
+  /** `send` resolves to `{ status, body }`. */
+  async function sendAuthorized(description, send) {
     const token = getToken();
-    const abortController = new AbortController();
-    const timeoutId = setTimeout(
-      () => abortController.abort(),
-      REQUEST_TIMEOUT_MS,
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const { status, body } = await sendWithTimeout(description, options =>
+      send({ ...options, headers }),
     );
-    const { data, error, response } = await openApiClient
-      .request(method, route, {
-        params: { path, query },
-        body,
-        headers: { Authorization: token && `Bearer ${token}` },
-        signal: abortController.signal,
-      })
-      .catch(cause =>
-        Promise.reject(
-          createOfflineError(
-            `${method} ${route} received no response: ${cause.message}`,
-          ),
-        ),
-      )
-      .finally(() => clearTimeout(timeoutId));
-    if (response.ok) {
-      return data;
+    if (status >= 200 && status < 300) {
+      return body;
     }
     // A late 401 for an earlier session must not end the current one.
-    if (response.status === 401 && token === getToken()) {
+    if (status === 401 && token === getToken()) {
       onUnauthorized();
     }
     throw new ApiError({
-      status: response.status,
-      code: error?.code ?? 'internal_error',
-      message: `${method} ${route} returned ${response.status}`,
-      fields: error?.fields,
+      status,
+      code: body?.code ?? 'internal_error',
+      message: `${description} returned ${status}`,
+      fields: body?.fields,
     });
   }
 
-  const bindMethod = method => [
-    method,
-    (route, options) => sendRequest(method, route, options),
-  ];
-  return Object.fromEntries(
-    ['get', 'post', 'put', 'patch', 'delete'].map(bindMethod),
-  );
+  const bindMethod =
+    method =>
+    (route, { path, query, body } = {}) =>
+      sendAuthorized(`${method} ${route}`, async ({ headers, signal }) => {
+        const { data, error, response } = await openApiClient.request(
+          method,
+          route,
+          { params: { path, query }, body, headers, signal },
+        );
+        return { status: response.status, body: data ?? error };
+      });
+
+  return {
+    get: bindMethod('get'),
+    post: bindMethod('post'),
+    put: bindMethod('put'),
+    patch: bindMethod('patch'),
+    delete: bindMethod('delete'),
+
+    /** Posts `file` and `fields` as multipart. `onProgress` receives a fraction from 0 to 1. */
+    upload: (route, { path = {}, fields = {}, file, onProgress }) =>
+      sendAuthorized(
+        `upload ${route}`,
+        async ({ restartTimeout, ...options }) => {
+          const { status, text } = await files.upload({
+            ...options,
+            url: `${baseUrl}${defaultPathSerializer(route, path)}`,
+            fields: serializeFields(fields),
+            file,
+            onProgress(fraction) {
+              restartTimeout();
+              onProgress?.(fraction);
+            },
+          });
+          return { status, body: parseJson(text) };
+        },
+      ),
+
+    /** Saves the response of `path`, which has its ids and query filled in. Resolves to a temporary file's URI. */
+    download: ({ path, fileName }) =>
+      sendAuthorized('download', async ({ restartTimeout, ...options }) => {
+        const { status, uri, text } = await files.download({
+          ...options,
+          url: `${baseUrl}${path}`,
+          fileName,
+          onProgress: restartTimeout,
+        });
+        return { status, body: uri ?? parseJson(text) };
+      }),
+  };
 }

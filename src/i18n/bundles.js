@@ -12,6 +12,8 @@ import companiesAr from './ar/companies.json';
 import companiesEn from './en/companies.json';
 import customersAr from './ar/customers.json';
 import customersEn from './en/customers.json';
+import filesAr from './ar/files.json';
+import filesEn from './en/files.json';
 import homeAr from './ar/home.json';
 import homeEn from './en/home.json';
 import invoiceDocumentsAr from './ar/invoiceDocuments.json';
@@ -36,6 +38,7 @@ export const STRING_BUNDLES = [
   { en: commonEn, ar: commonAr },
   { en: companiesEn, ar: companiesAr },
   { en: customersEn, ar: customersAr },
+  { en: filesEn, ar: filesAr },
   { en: homeEn, ar: homeAr },
   { en: invoiceDocumentsEn, ar: invoiceDocumentsAr },
   { en: invoicesEn, ar: invoicesAr },

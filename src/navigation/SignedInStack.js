@@ -7,12 +7,14 @@ import { invoiceScreens } from '../screens/client/invoices/screens';
 import { serviceScreens } from '../screens/client/services/screens';
 import { accountScreens } from '../screens/common/account/screens';
 import { caseScreens } from '../screens/common/cases/screens';
+import { fileScreens } from '../screens/common/files/screens';
 import AppStack from './AppStack';
 import ClientTabs from './ClientTabs';
 
 const SCREENS = {
   ClientTabs,
   ...accountScreens,
+  ...fileScreens,
   ...companyScreens,
 
   ...serviceScreens,

@@ -1,6 +1,22 @@
 import { createContext, useContext } from 'react';
 
 /**
+ * @typedef {{ uri: string, name: string, mime: string, sizeBytes: number }} LocalFile
+ * @typedef {{ url: string, headers: object, signal: AbortSignal, onProgress(fraction: number): void }} Transfer
+ *
+ * @typedef {object} Files A picker resolves to null when it is cancelled.
+ * @property {() => Promise<LocalFile | null>} takePhoto Rejects with code camera_denied or camera_unavailable.
+ * @property {() => Promise<LocalFile | null>} pickPhoto
+ * @property {(options: { imagesOnly?: boolean }) => Promise<LocalFile | null>} pickDocument
+ * @property {(request: Transfer & { fields: object, file: LocalFile }) => Promise<{ status: number, text: string }>} upload
+ * @property {(request: Transfer & { fileName: string }) => Promise<{ status: number, uri?: string, text?: string }>} download
+ * @property {(file: { uri: string, name: string, mime: string }) => Promise<void>} share
+ * @property {(file: LocalFile) => Promise<LocalFile>} keep Returns a copy that lasts until `remove`.
+ * @property {(file: LocalFile) => Promise<void>} remove
+ * @property {() => Promise<void>} clearTemporary Deletes every picked and downloaded file.
+ */
+
+/**
  * Everything that only a phone provides. Each entry point hands its own implementation to App.
  *
  * @typedef {object} Platform
@@ -14,6 +30,10 @@ import { createContext, useContext } from 'react';
  * @property {(isRtl: boolean) => void} applyLayoutDirection Restarts the app when the direction changes.
  * @property {import('react').ComponentType<{ title: string, value: string, minDate?: string, maxDate?: string,
  *   onSelect(date: string): void, onClose(): void }>} DatePicker Open while mounted.
+ * @property {Files} files
+ * @property {(text: string) => Promise<unknown>} shareText
+ * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
+ * @property {import('react').ComponentType<{ uri: string, label: string, onError(): void }>} PdfView
  */
 export const PlatformContext = createContext(null);
 

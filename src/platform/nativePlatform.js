@@ -1,8 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Linking, Share } from 'react-native';
 import Config from 'react-native-config';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { createConnectivity } from './connectivity';
+import { files } from './files';
 import NativeDatePicker from './NativeDatePicker';
+import NativePdfView from './NativePdfView';
 import { applyLayoutDirection, getDeviceLanguage } from './locale';
 import { tokenStore } from './tokenStore';
 
@@ -15,5 +18,9 @@ export const nativePlatform = {
   storage: createAsyncStorage('marsa'),
   connectivity: createConnectivity(Config.API_URL),
   applyLayoutDirection,
+  files,
+  shareText: message => Share.share({ message }),
+  openSettings: () => Linking.openSettings(),
   DatePicker: NativeDatePicker,
+  PdfView: NativePdfView,
 };

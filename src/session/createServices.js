@@ -15,6 +15,7 @@ export async function createServices(platform) {
   await store.dispatch(restoreSession());
   const apiClient = createApiClient({
     baseUrl: platform.apiUrl,
+    files: platform.files,
     getToken: () => store.getState().session.token,
     onUnauthorized: () => store.dispatch(expireSession()),
   });

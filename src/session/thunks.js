@@ -44,19 +44,21 @@ export const startSession =
 /** Handles a 401. The user's stored data stays, so queued changes sync after they sign in again. */
 export const expireSession =
   () =>
-  async (dispatch, _getState, { tokenStore }) => {
+  async (dispatch, _getState, { tokenStore, files }) => {
     dispatch(sessionEnded({ hasExpired: true }));
     await tokenStore.clearToken();
+    await files.clearTemporary();
   };
 
 export const endSession =
   () =>
-  async (dispatch, getState, { tokenStore, storage }) => {
+  async (dispatch, getState, { tokenStore, storage, files }) => {
     const { user } = getState().session;
     dispatch(sessionEnded({ hasExpired: false }));
     await tokenStore.clearToken();
     await storage.removeItem(USER_KEY);
     await clearUserStorage(storage, user.id);
+    await files.clearTemporary();
   };
 
 export const saveUser =

@@ -1,0 +1,3 @@
+import FilePreviewScreen from './FilePreviewScreen';
+
+export const fileScreens = { FilePreview: FilePreviewScreen };
