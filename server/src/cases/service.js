@@ -1,83 +1,80 @@
 import { randomUUID } from 'node:crypto';
-import { freeZoneSetupSchema } from '@marsa/domain/setupForms';
+import { getUaeDate } from '@marsa/domain/dates';
+import { listRequiredDocuments, SERVICES } from '@marsa/domain/services';
 import { runWithCompanyLock } from '../companies/lock.js';
+import { lockCompany } from '../companies/queries.js';
 import { createCompany } from '../companies/service.js';
 import { runInTransaction } from '../database/pool.js';
+import { insertDocument } from '../documents/queries.js';
 import { requireValidInput } from '../http/contract.js';
-import { requireFound } from '../http/errors.js';
-import {
-  findCase,
-  insertCase,
-  insertCaseEvent,
-  listCaseEvents,
-} from './queries.js';
+import { createRuleError } from '../http/errors.js';
+import { getCaseDetail } from './detail.js';
+import { notifyOtherParty } from './notifications.js';
+import { findCase, findOpenCaseBySubject, insertCase, insertCaseEvent } from './queries.js';
+import { CASE_HANDLERS } from './types/index.js';
+import { buildFormationFields } from './types/setup.js';
 
-const FORM_SCHEMAS = { free_zone_setup: freeZoneSetupSchema };
-
-export async function getCaseDetail(database, companyId, caseId) {
-  const serviceCase = requireFound(
-    await findCase(database, companyId, caseId),
-    'case',
-  );
-  return { ...serviceCase, events: await listCaseEvents(database, caseId) };
+async function requireNoOpenCase(client, companyId, subjectKey) {
+  const existingCase = await findOpenCaseBySubject(client, companyId, subjectKey);
+  if (existingCase) {
+    throw createRuleError('case_already_open', `Case ${existingCase.number} is open for subject "${subjectKey}"`);
+  }
 }
 
-async function openCase(
-  client,
-  company,
-  { id = randomUUID(), type, formData, createdAt },
-) {
-  if (!(await findCase(client, company.id, id))) {
-    await insertCase(client, {
-      id,
-      companyId: company.id,
-      type,
-      formData,
-      assignedAdvisorId: company.advisorId,
-      createdAt,
-      updatedAt: createdAt,
-    });
-    await insertCaseEvent(client, {
-      caseId: id,
-      stage: 'submitted',
-      authorId: company.ownerId,
-      createdAt,
-    });
+/**
+ * Creates a case with its checklist and returns its detail. A repeated `id` returns the existing case.
+ * `client` must hold the lock of `company`, and `formData` must already be validated.
+ */
+export async function openCase(client, company, { id = randomUUID(), type, formData, createdAt }) {
+  if (await findCase(client, company.id, id)) {
+    return getCaseDetail(client, company.id, id);
   }
+  const handler = CASE_HANDLERS[type];
+  const context = { client, company, currentTime: createdAt, currentDate: getUaeDate(createdAt) };
+  const columns = { subjectKey: type, formData, ...(await handler.prepareCase({ ...context, type, formData })) };
+  await requireNoOpenCase(client, company.id, columns.subjectKey);
+  const serviceCase = await insertCase(client, {
+    ...columns,
+    id,
+    companyId: company.id,
+    type,
+    assignedAdvisorId: company.advisorId,
+    createdAt,
+    updatedAt: createdAt,
+  });
+  await insertCaseEvent(client, { caseId: id, stage: 'submitted', authorId: company.ownerId, createdAt });
+  for (const { kind, label = null } of listRequiredDocuments(type, serviceCase.formData)) {
+    await insertDocument(client, { companyId: company.id, caseId: id, kind, label });
+  }
+  await handler.onOpen?.({ ...context, serviceCase });
+  await notifyOtherParty({ ...context, serviceCase, user: { id: company.ownerId } }, 'case_submitted', { shouldEmail: true });
   return getCaseDetail(client, company.id, id);
 }
 
+function parseFormData({ type, formData }, clock) {
+  return requireValidInput(SERVICES[type].formSchema, formData, { currentDate: clock.getCurrentDate() });
+}
+
 export function submitCase({ pool, clock }, companyId, input) {
-  const formData = requireValidInput(FORM_SCHEMAS[input.type], input.formData);
+  const formData = parseFormData(input, clock);
   return runWithCompanyLock(pool, companyId, (client, company) =>
-    openCase(client, company, {
-      ...input,
-      formData,
-      createdAt: clock.getCurrentTime(),
-    }),
+    openCase(client, company, { ...input, formData, createdAt: clock.getCurrentTime() }),
   );
 }
 
 /** Creates a company in formation and its setup case. Both take the request's `id`, which makes a retry safe. */
-export function startCompany(
-  { pool, clock },
-  owner,
-  { id = randomUUID(), type, formData: formInput },
-) {
-  const formData = requireValidInput(FORM_SCHEMAS[type], formInput);
+export function startCompany({ pool, clock }, owner, input) {
+  const { id = randomUUID(), type } = input;
+  const formData = parseFormData(input, clock);
   const createdAt = clock.getCurrentTime();
   return runInTransaction(pool, async client => {
-    const company = await createCompany(client, {
+    await createCompany(client, {
       id,
       ownerId: owner.id,
       status: 'in_formation',
-      legalName: formData.tradeNames[0],
-      jurisdictionType: 'freezone',
-      jurisdiction: formData.jurisdiction,
-      otherZoneName: formData.otherZoneName,
-      otherZoneEmirate: formData.otherZoneEmirate,
+      ...buildFormationFields(type, formData),
       createdAt,
     });
-    return openCase(client, company, { id, type, formData, createdAt });
+    return openCase(client, await lockCompany(client, id), { id, type, formData, createdAt });
   });
 }
