@@ -48,6 +48,40 @@ paths:
     $ref: 'openapi/cases.yaml#/paths/cases'
   /companies/{companyId}/cases/{caseId}:
     $ref: 'openapi/cases.yaml#/paths/case'
+  /companies/{companyId}/cases/{caseId}/stage:
+    $ref: 'openapi/cases.yaml#/paths/stage'
+  /companies/{companyId}/cases/{caseId}/steps:
+    $ref: 'openapi/cases.yaml#/paths/steps'
+
+  # Case documents
+  /companies/{companyId}/cases/{caseId}/documents:
+    $ref: 'openapi/documents.yaml#/paths/caseDocuments'
+  /companies/{companyId}/cases/{caseId}/files:
+    $ref: 'openapi/documents.yaml#/paths/caseFiles'
+  /companies/{companyId}/documents:
+    $ref: 'openapi/documents.yaml#/paths/documents'
+  /companies/{companyId}/documents/{documentId}:
+    $ref: 'openapi/documents.yaml#/paths/document'
+  /companies/{companyId}/documents/{documentId}/file:
+    $ref: 'openapi/documents.yaml#/paths/file'
+  /companies/{companyId}/documents/{documentId}/reuse:
+    $ref: 'openapi/documents.yaml#/paths/reuse'
+  /companies/{companyId}/documents/{documentId}/review:
+    $ref: 'openapi/documents.yaml#/paths/review'
+
+  # Advisors
+  /advisors:
+    $ref: 'openapi/advisors.yaml#/paths/advisors'
+  /advisor/cases:
+    $ref: 'openapi/advisors.yaml#/paths/queueCases'
+  /advisor/queue-counts:
+    $ref: 'openapi/advisors.yaml#/paths/queueCounts'
+  /advisor/unassigned-companies:
+    $ref: 'openapi/advisors.yaml#/paths/unassignedCompanies'
+  /advisor/claims:
+    $ref: 'openapi/advisors.yaml#/paths/claims'
+  /companies/{companyId}/hand-over:
+    $ref: 'openapi/advisors.yaml#/paths/handOver'
 
   # Customers
   /companies/{companyId}/customers:

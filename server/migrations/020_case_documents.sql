@@ -1,5 +1,5 @@
 ALTER TABLE cases
-  ADD COLUMN person_id uuid,
+  ADD COLUMN person_id uuid REFERENCES people,
   ADD COLUMN subject_key text NOT NULL,
   ADD COLUMN due_date date,
   ADD COLUMN completed_steps text[] NOT NULL DEFAULT '{}',

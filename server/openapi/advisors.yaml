@@ -26,7 +26,11 @@ paths:
         - name: queue
           in: query
           description: Omit it to search every queue.
-          schema: { type: string, enum: [my_turn, with_client, with_authority, closed] }
+          schema:
+            {
+              type: string,
+              enum: [my_turn, with_client, with_authority, closed],
+            }
         - $ref: 'common.yaml#/parameters/search'
         - $ref: 'common.yaml#/parameters/limit'
         - $ref: 'common.yaml#/parameters/cursor'
@@ -52,7 +56,8 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/schemas/QueueCounts' }
-              example: { myTurn: 4, withClient: 6, withAuthority: 3, unassigned: 0 }
+              example:
+                { myTurn: 4, withClient: 6, withAuthority: 3, unassigned: 0 }
         default: { $ref: 'common.yaml#/responses/Error' }
   unassignedCompanies:
     get:
@@ -70,7 +75,11 @@ paths:
                 type: object
                 required: [items, nextCursor]
                 properties:
-                  items: { type: array, items: { $ref: '#/schemas/UnassignedCompany' } }
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/schemas/UnassignedCompany' },
+                    }
                   nextCursor: { $ref: 'common.yaml#/schemas/Cursor' }
         default: { $ref: 'common.yaml#/responses/Error' }
   claims:
@@ -108,7 +117,10 @@ paths:
                 advisorId: { $ref: 'common.yaml#/schemas/Id' }
             example: { advisorId: 5f0c1d9e-7b52-4c0a-9a44-2f6f3c1b8e10 }
       responses:
-        '204': { description: The company and its cases belong to the other advisor. }
+        '204':
+          {
+            description: The company and its cases belong to the other advisor.,
+          }
         default: { $ref: 'common.yaml#/responses/Error' }
 schemas:
   Advisor:
@@ -136,7 +148,8 @@ schemas:
   UnassignedCompany:
     type: object
     additionalProperties: false
-    required: [id, legalName, jurisdictionType, jurisdiction, openCaseTypes, createdAt]
+    required:
+      [id, legalName, jurisdictionType, jurisdiction, openCaseTypes, createdAt]
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       legalName: { type: string }
@@ -144,5 +157,6 @@ schemas:
       jurisdiction: { type: string }
       otherZoneName: { $ref: 'common.yaml#/schemas/NullableText' }
       otherZoneEmirate: { $ref: 'common.yaml#/schemas/NullableText' }
-      openCaseTypes: { type: array, items: { $ref: 'cases.yaml#/schemas/CaseType' } }
+      openCaseTypes:
+        { type: array, items: { $ref: 'cases.yaml#/schemas/CaseType' } }
       createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }

@@ -14,6 +14,7 @@ paths:
       operationId: listCases
       parameters:
         - { name: isOpen, in: query, schema: { type: boolean } }
+        - { name: type, in: query, schema: { $ref: '#/schemas/CaseType' } }
         - $ref: 'common.yaml#/parameters/limit'
         - $ref: 'common.yaml#/parameters/cursor'
       responses:
@@ -38,17 +39,66 @@ paths:
   case:
     parameters:
       - $ref: 'common.yaml#/parameters/companyId'
-      - {
-          name: caseId,
-          in: path,
-          required: true,
-          schema: { $ref: 'common.yaml#/schemas/Id' },
-        }
+      - $ref: '#/parameters/caseId'
     get:
       operationId: getCase
       responses:
         '200': { $ref: '#/responses/Case' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  stage:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+      - $ref: '#/parameters/caseId'
+    post:
+      operationId: changeCaseStage
+      description: >
+        The client can cancel a submitted case; the advisor makes every other legal move. Stage
+        "rejected" needs a note. Stage "completed" needs the type's result and output file.
+      x-roles: [client, advisor]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [stage]
+              properties:
+                stage: { $ref: '#/schemas/CaseStage' }
+                note: { $ref: 'common.yaml#/schemas/NullableText' }
+                result: { type: object, additionalProperties: true }
+            example: { stage: in_review }
+      responses:
+        '200': { $ref: '#/responses/Case' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  steps:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+      - $ref: '#/parameters/caseId'
+    post:
+      operationId: setVisaStep
+      x-roles: [advisor]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [step, isDone]
+              properties:
+                step: { $ref: '#/schemas/VisaStep' }
+                isDone: { type: boolean }
+            example: { step: entry_permit, isDone: true }
+      responses:
+        '200': { $ref: '#/responses/Case' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+parameters:
+  caseId:
+    {
+      name: caseId,
+      in: path,
+      required: true,
+      schema: { $ref: 'common.yaml#/schemas/Id' },
+    }
 requestBodies:
   Case:
     required: true
@@ -59,7 +109,19 @@ requestBodies:
           required: [type, formData]
           properties:
             id: { $ref: 'common.yaml#/schemas/Id' }
-            type: { $ref: '#/schemas/CaseType' }
+            type:
+              type: string
+              description: A tax return is requested through its tax period.
+              enum:
+                [
+                  free_zone_setup,
+                  mainland_setup,
+                  licence_renewal,
+                  visa,
+                  emirates_id,
+                  ct_registration,
+                  vat_registration,
+                ]
             formData: { type: object, additionalProperties: true }
         example:
           type: free_zone_setup
@@ -73,12 +135,29 @@ requestBodies:
               - { fullName: Arjun Mehta, nationality: IN, share: '40' }
 responses:
   Case:
-    description: The case with its stage history.
+    description: The case with its stage history and documents.
     content:
       application/json:
         schema: { $ref: '#/schemas/Case' }
 schemas:
-  CaseType: { type: string, enum: [free_zone_setup] }
+  CaseType:
+    {
+      type: string,
+      enum:
+        [
+          free_zone_setup,
+          mainland_setup,
+          licence_renewal,
+          visa,
+          emirates_id,
+          ct_registration,
+          vat_registration,
+          ct_return,
+          vat_return,
+        ],
+    }
+  VisaStep:
+    { type: string, enum: [entry_permit, medical_test, biometrics, residence] }
   CaseStage:
     type: string
     enum:
@@ -104,6 +183,13 @@ schemas:
       stage: { $ref: '#/schemas/CaseStage' }
       assignedAdvisorId: { $ref: 'common.yaml#/schemas/NullableText' }
       advisorName: { $ref: 'common.yaml#/schemas/NullableText' }
+      personId: { $ref: 'common.yaml#/schemas/NullableText' }
+      personName: { $ref: 'common.yaml#/schemas/NullableText' }
+      dueDate: { $ref: 'common.yaml#/schemas/NullableDate' }
+      completedSteps: { type: array, items: { $ref: '#/schemas/VisaStep' } }
+      missingDocumentCount: { type: integer }
+      unreviewedDocumentCount: { type: integer }
+      result: { type: object, additionalProperties: true, nullable: true }
       formData: { type: object, additionalProperties: true }
       createdAt: { $ref: 'common.yaml#/schemas/Timestamp' }
       updatedAt: { $ref: 'common.yaml#/schemas/Timestamp' }
@@ -111,8 +197,10 @@ schemas:
     allOf:
       - $ref: '#/schemas/CaseSummary'
       - type: object
-        required: [events]
+        required: [events, documents]
         properties:
+          documents:
+            { type: array, items: { $ref: 'documents.yaml#/schemas/Document' } }
           events:
             type: array
             items:

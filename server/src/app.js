@@ -1,11 +1,13 @@
 import express from 'express';
 import helmet from 'helmet';
+import { createAdvisorsRouter } from './advisors/routes.js';
 import { createSessionGuard } from './auth/guards.js';
 import { createAccountRouter, createSignInRouter } from './auth/routes.js';
 import { createCasesRouter } from './cases/routes.js';
 import { createCompanyGuard } from './companies/guards.js';
 import { createCompaniesRouter } from './companies/routes.js';
 import { createCustomersRouter } from './customers/routes.js';
+import { createDocumentsRouter } from './documents/routes.js';
 import { createContractValidator, parseJsonBody } from './http/contract.js';
 import { handleError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
@@ -47,6 +49,8 @@ export function createApp(dependencies) {
   app.use(createPeopleRouter(dependencies));
 
   app.use(createCasesRouter(dependencies));
+  app.use(createDocumentsRouter(dependencies));
+  app.use(createAdvisorsRouter(dependencies));
 
   app.use(createCustomersRouter(dependencies));
   app.use(createInvoiceEmailsRouter(dependencies));

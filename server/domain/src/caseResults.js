@@ -2,6 +2,21 @@ import * as yup from 'yup';
 import { getMonthEnd, isValidDate } from './dates.js';
 import { createDateField, createTextField, createTrnField } from './fields.js';
 
+/** The kinds of file that an advisor can attach to a case. */
+export const OUTPUT_KINDS = [
+  'trade_licence',
+  'memorandum',
+  'share_certificate',
+  'establishment_card',
+  'entry_permit',
+  'residence_visa',
+  'emirates_id',
+  'vat_certificate',
+  'ct_certificate',
+  'filing_receipt',
+  'other',
+];
+
 const createRequiredDateField = () => createDateField().required('required');
 
 function createExpiryField() {
@@ -28,7 +43,9 @@ const setupResult = {
 
 const filingResult = {
   fileKind: 'filing_receipt',
-  schema: yup.object({ filingReference: createTextField(100).required('required') }),
+  schema: yup.object({
+    filingReference: createTextField(100).required('required'),
+  }),
 };
 
 /**
@@ -42,16 +59,30 @@ export const CASE_RESULTS = {
     fileKind: 'trade_licence',
     schema: yup.object({ licenceExpiry: createExpiryField() }),
   },
-  visa: { fileKind: 'visa', schema: yup.object({ visaExpiry: createExpiryField() }) },
-  emirates_id: { fileKind: null, schema: yup.object({ eidExpiry: createExpiryField() }) },
+  visa: {
+    fileKind: 'residence_visa',
+    schema: yup.object({ visaExpiry: createExpiryField() }),
+  },
+  emirates_id: {
+    fileKind: null,
+    schema: yup.object({ eidExpiry: createExpiryField() }),
+  },
   vat_registration: {
     fileKind: 'vat_certificate',
     schema: yup.object({
       trn: createTrnField().required('required'),
       vatRegistrationDate: createRequiredDateField(),
       vatPeriodEnd: createRequiredDateField()
-        .test('monthEnd', 'must_be_month_end', date => !date || !isValidDate(date) || date === getMonthEnd(date))
-        .test('order', 'before_vat_registration', (date, { parent }) => !date || !(date < parent.vatRegistrationDate)),
+        .test(
+          'monthEnd',
+          'must_be_month_end',
+          date => !date || !isValidDate(date) || date === getMonthEnd(date),
+        )
+        .test(
+          'order',
+          'before_vat_registration',
+          (date, { parent }) => !date || !(date < parent.vatRegistrationDate),
+        ),
     }),
   },
   ct_registration: {

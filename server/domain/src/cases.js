@@ -1,15 +1,29 @@
 import * as yup from 'yup';
 import { createChoiceField, createTextField } from './fields.js';
+import { DOCUMENT_KINDS } from './services.js';
 
 /** The stages that a timeline shows. `awaiting_documents` is part of `in_review`. */
-export const CASE_MILESTONES = ['submitted', 'in_review', 'with_authority', 'approved', 'completed'];
+export const CASE_MILESTONES = [
+  'submitted',
+  'in_review',
+  'with_authority',
+  'approved',
+  'completed',
+];
 export const CLOSED_STAGES = ['completed', 'rejected', 'cancelled'];
-export const CASE_STAGES = [...CASE_MILESTONES, 'awaiting_documents', 'rejected', 'cancelled'];
-export const SETUP_TYPES = ['free_zone_setup', 'mainland_setup'];
-export const VISA_STEPS = ['entry_permit', 'medical_test', 'biometrics', 'residence'];
-export const QUEUE_NAMES = ['my_turn', 'with_client', 'with_authority', 'unassigned', 'closed'];
-export const MAX_CASE_FILES = 30;
-export const MAX_NOTE_LENGTH = 1000;
+export const CASE_STAGES = [
+  ...CASE_MILESTONES,
+  'awaiting_documents',
+  'rejected',
+  'cancelled',
+];
+export const VISA_STEPS = [
+  'entry_permit',
+  'medical_test',
+  'biometrics',
+  'residence',
+];
+const MAX_NOTE_LENGTH = 1000;
 
 /** The legal next stages by role and current stage. The usual next stage comes first. */
 const TRANSITIONS = {
@@ -28,7 +42,9 @@ export const listNextStages = (stage, role) => TRANSITIONS[role][stage] ?? [];
 export const isCaseOpen = ({ stage }) => !CLOSED_STAGES.includes(stage);
 
 export function getMilestoneIndex(stage) {
-  return CASE_MILESTONES.indexOf(stage === 'awaiting_documents' ? 'in_review' : stage);
+  return CASE_MILESTONES.indexOf(
+    stage === 'awaiting_documents' ? 'in_review' : stage,
+  );
 }
 
 /** Returns who acts next: "client", "advisor", "authority", or null for a closed case. */
@@ -42,7 +58,8 @@ export function getCaseTurn({ stage, missingDocumentCount }) {
   return stage === 'with_authority' ? 'authority' : 'advisor';
 }
 
-export const isDocumentMissing = ({ status }) => status === 'requested' || status === 'rejected';
+export const isDocumentMissing = ({ status }) =>
+  status === 'requested' || status === 'rejected';
 
 const createNoteField = () => createTextField(MAX_NOTE_LENGTH);
 
@@ -60,7 +77,7 @@ export const stageChangeSchema = yup.object({
 
 /** `label` names the document's holder, or the document itself when `kind` is "other". */
 export const documentRequestSchema = yup.object({
-  kind: createTextField(50).required('required').matches(/^[a-z_]+$/, 'invalid'),
+  kind: createChoiceField(DOCUMENT_KINDS).required('required'),
   label: createTextField().when('kind', ([kind], field) =>
     kind === 'other' ? field.required('required') : field,
   ),
@@ -69,6 +86,8 @@ export const documentRequestSchema = yup.object({
 
 /** Status "requested" asks for a listed document again. */
 export const documentReviewSchema = yup.object({
-  status: createChoiceField(['accepted', 'rejected', 'requested']).required('required'),
+  status: createChoiceField(['accepted', 'rejected', 'requested']).required(
+    'required',
+  ),
   note: createReasonField('status'),
 });

@@ -1,6 +1,22 @@
-import { CASE_COLUMNS, IS_OPEN, MISSING_DOCUMENT_COUNT } from '../cases/queries.js';
-import { buildSearchPattern, empty, queryRow, queryRows, sql } from '../database/query.js';
-import { buildPage, isIntegerKey, isTextKey, isUuidKey, parseCursor } from '../http/pagination.js';
+import {
+  CASE_COLUMNS,
+  IS_OPEN,
+  MISSING_DOCUMENT_COUNT,
+} from '../cases/queries.js';
+import {
+  buildSearchPattern,
+  empty,
+  queryRow,
+  queryRows,
+  sql,
+} from '../database/query.js';
+import {
+  buildPage,
+  isIntegerKey,
+  isTextKey,
+  isUuidKey,
+  parseCursor,
+} from '../http/pagination.js';
 
 // The SQL counterpart of getCaseTurn in @marsa/domain/cases.
 const IS_WITH_CLIENT = sql`(stage = 'awaiting_documents' AND ${MISSING_DOCUMENT_COUNT} > 0)`;
@@ -22,9 +38,14 @@ function buildSearchCondition(search) {
 }
 
 /** Open queues list the oldest case first; the closed queue lists the newest first. */
-export async function listQueueCases(database, advisorId, { queue, search, limit, cursor }) {
+export async function listQueueCases(
+  database,
+  advisorId,
+  { queue, search, limit, cursor },
+) {
   const sortKey = parseCursor(cursor, [isIntegerKey]);
-  const [comparison, direction] = queue === 'closed' ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
+  const [comparison, direction] =
+    queue === 'closed' ? [sql`<`, sql`DESC`] : [sql`>`, sql`ASC`];
   const rows = await queryRows(
     database,
     sql`

@@ -1,4 +1,8 @@
-import { createEmailField, createTextField, parseInput } from '@marsa/domain/fields';
+import {
+  createEmailField,
+  createTextField,
+  parseInput,
+} from '@marsa/domain/fields';
 import * as yup from 'yup';
 import { findUser } from '../auth/queries.js';
 import { reassignCases } from '../cases/queries.js';
@@ -22,29 +26,50 @@ export function claimCompany({ pool }, advisor, companyId) {
   return runWithCompanyLock(pool, companyId, (client, company) => {
     const { advisorId } = requireFound(company, 'company');
     if (advisorId && advisorId !== advisor.id) {
-      throw createRuleError('company_already_claimed', 'The company is assigned to another advisor');
+      throw createRuleError(
+        'company_already_claimed',
+        'The company is assigned to another advisor',
+      );
     }
     return assignCompany(client, companyId, advisor.id);
   });
 }
 
-export function handOverCompany({ pool, clock }, advisor, companyId, advisorId) {
+export function handOverCompany(
+  { pool, clock },
+  advisor,
+  companyId,
+  advisorId,
+) {
   return runWithCompanyLock(pool, companyId, async (client, company) => {
     // A concurrent hand-over may have committed since the company guard ran.
     requireFound(company.advisorId === advisor.id, 'company');
     const successor = await findUser(client, advisorId);
     if (successor?.role !== 'advisor' || successor.id === advisor.id) {
-      throw createRuleError('invalid', `advisorId "${advisorId}" is not another advisor`, 'advisorId');
+      throw createRuleError(
+        'invalid',
+        `advisorId "${advisorId}" is not another advisor`,
+        'advisorId',
+      );
     }
     await assignCompany(client, companyId, advisorId);
     const notification = {
       companyId,
-      params: { companyName: company.legalName, advisorName: successor.name },
+      params: { advisorName: successor.name },
       subject: { type: 'company', id: companyId },
       createdAt: clock.getCurrentTime(),
     };
-    await notifyUser(client, { ...notification, userId: advisorId, type: 'company_assigned', shouldEmail: true });
-    await notifyUser(client, { ...notification, userId: company.ownerId, type: 'advisor_changed' });
+    await notifyUser(client, {
+      ...notification,
+      userId: advisorId,
+      type: 'company_assigned',
+      shouldEmail: true,
+    });
+    await notifyUser(client, {
+      ...notification,
+      userId: company.ownerId,
+      type: 'advisor_changed',
+    });
   });
 }
 
@@ -52,11 +77,20 @@ export function handOverCompany({ pool, clock }, advisor, companyId, advisorId) 
 export async function createAdvisor({ pool, clock }, input) {
   const { values, fieldErrors } = parseInput(advisorSchema, input);
   if (fieldErrors) {
-    throw new Error(`Invalid arguments: ${Object.entries(fieldErrors).map(([name, code]) => `--${name} (${code})`).join(', ')}`);
+    throw new Error(
+      `Invalid arguments: ${Object.entries(fieldErrors)
+        .map(([name, code]) => `--${name} (${code})`)
+        .join(', ')}`,
+    );
   }
-  const advisor = await upsertAdvisor(pool, { ...values, createdAt: clock.getCurrentTime() });
+  const advisor = await upsertAdvisor(pool, {
+    ...values,
+    createdAt: clock.getCurrentTime(),
+  });
   if (!advisor) {
-    throw new Error(`User ${values.email} owns a company and cannot become an advisor; pass another --email`);
+    throw new Error(
+      `User ${values.email} owns a company and cannot become an advisor; pass another --email`,
+    );
   }
   return advisor;
 }

@@ -24,3 +24,6 @@ function createRoleGuard(role) {
 
 /** Under a company, the only client who passes the company guard is its owner. */
 export const requireClient = createRoleGuard('client');
+
+/** Under a company, the only advisor who passes the company guard is its assigned one. */
+export const requireAdvisor = createRoleGuard('advisor');

@@ -18,7 +18,10 @@ export async function getCaseDetail(database, companyId, caseId) {
 
 export function requireOpenCase(serviceCase) {
   if (!isCaseOpen(serviceCase)) {
-    throw createRuleError('case_closed', `Case stage is "${serviceCase.stage}"; this change requires an open case`);
+    throw createRuleError(
+      'case_closed',
+      `Case stage is "${serviceCase.stage}"; this change requires an open case`,
+    );
   }
 }
 
@@ -26,11 +29,22 @@ export function requireOpenCase(serviceCase) {
  * Runs `callback({ client, company, serviceCase, user, currentTime, currentDate })` under the
  * company's lock, and returns the case's detail as the callback leaves it.
  */
-export function changeCase({ pool, clock }, { companyId, caseId, user }, callback) {
+export function changeCase(
+  { pool, clock },
+  { companyId, caseId, user },
+  callback,
+) {
   return runWithCompanyLock(pool, companyId, async (client, company) => {
     const serviceCase = await requireCase(client, companyId, caseId);
     const currentTime = clock.getCurrentTime();
-    await callback({ client, company, serviceCase, user, currentTime, currentDate: clock.getCurrentDate() });
+    await callback({
+      client,
+      company,
+      serviceCase,
+      user,
+      currentTime,
+      currentDate: clock.getCurrentDate(),
+    });
     await updateCase(client, caseId, { updatedAt: currentTime });
     return getCaseDetail(client, companyId, caseId);
   });

@@ -1,5 +1,12 @@
 import { CLOSED_STAGES } from '@marsa/domain/cases';
-import { buildAssignments, buildValues, empty, queryRow, queryRows, sql } from '../database/query.js';
+import {
+  buildAssignments,
+  buildValues,
+  empty,
+  queryRow,
+  queryRows,
+  sql,
+} from '../database/query.js';
 import { buildPage, isIntegerKey, parseCursor } from '../http/pagination.js';
 
 export const IS_OPEN = sql`stage <> ALL(${CLOSED_STAGES})`;
@@ -28,7 +35,11 @@ export function findOpenCaseBySubject(database, companyId, subjectKey) {
   );
 }
 
-export async function listCases(database, companyId, { isOpen, type, limit, cursor }) {
+export async function listCases(
+  database,
+  companyId,
+  { isOpen, type, limit, cursor },
+) {
   const sortKey = parseCursor(cursor, [isIntegerKey]);
   const rows = await queryRows(
     database,
@@ -46,7 +57,10 @@ export async function listCases(database, companyId, { isOpen, type, limit, curs
 }
 
 export function insertCase(client, serviceCase) {
-  return queryRow(client, sql`INSERT INTO cases ${buildValues(serviceCase)} RETURNING ${CASE_COLUMNS}`);
+  return queryRow(
+    client,
+    sql`INSERT INTO cases ${buildValues(serviceCase)} RETURNING ${CASE_COLUMNS}`,
+  );
 }
 
 export function updateCase(client, caseId, changes) {
@@ -57,7 +71,10 @@ export function updateCase(client, caseId, changes) {
 }
 
 export async function reassignCases(client, companyId, advisorId) {
-  await queryRow(client, sql`UPDATE cases SET assigned_advisor_id = ${advisorId} WHERE company_id = ${companyId}`);
+  await queryRow(
+    client,
+    sql`UPDATE cases SET assigned_advisor_id = ${advisorId} WHERE company_id = ${companyId}`,
+  );
 }
 
 export async function insertCaseEvent(client, event) {

@@ -15,7 +15,9 @@ export function createCasesRouter(dependencies) {
   const router = Router();
 
   router.post('/formations', requireClient, async (request, response) => {
-    response.status(201).json(await startCompany(dependencies, request.user, request.body));
+    response
+      .status(201)
+      .json(await startCompany(dependencies, request.user, request.body));
   });
 
   router.get(LIST_PATH, async (request, response) => {
@@ -23,20 +25,32 @@ export function createCasesRouter(dependencies) {
   });
 
   router.post(LIST_PATH, requireClient, async (request, response) => {
-    response.status(201).json(await submitCase(dependencies, request.company.id, request.body));
+    response
+      .status(201)
+      .json(await submitCase(dependencies, request.company.id, request.body));
   });
 
   router.get(ITEM_PATH, async (request, response) => {
-    response.json(await getCaseDetail(pool, request.company.id, request.params.caseId));
+    response.json(
+      await getCaseDetail(pool, request.company.id, request.params.caseId),
+    );
   });
 
   router.post(`${ITEM_PATH}/stage`, async (request, response) => {
-    response.json(await changeStage(dependencies, getTarget(request), request.body));
+    response.json(
+      await changeStage(dependencies, getTarget(request), request.body),
+    );
   });
 
-  router.post(`${ITEM_PATH}/steps`, requireAdvisor, async (request, response) => {
-    response.json(await setVisaStep(dependencies, getTarget(request), request.body));
-  });
+  router.post(
+    `${ITEM_PATH}/steps`,
+    requireAdvisor,
+    async (request, response) => {
+      response.json(
+        await setVisaStep(dependencies, getTarget(request), request.body),
+      );
+    },
+  );
 
   return router;
 }

@@ -1,23 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import { getUaeDate } from '@marsa/domain/dates';
-import { listRequiredDocuments, SERVICES } from '@marsa/domain/services';
+import { SERVICES, SETUP_TYPES } from '@marsa/domain/services';
 import { runWithCompanyLock } from '../companies/lock.js';
 import { lockCompany } from '../companies/queries.js';
 import { createCompany } from '../companies/service.js';
 import { runInTransaction } from '../database/pool.js';
 import { insertDocument } from '../documents/queries.js';
 import { requireValidInput } from '../http/contract.js';
-import { createRuleError } from '../http/errors.js';
+import { createRuleError, createValidationError } from '../http/errors.js';
 import { getCaseDetail } from './detail.js';
 import { notifyOtherParty } from './notifications.js';
-import { findCase, findOpenCaseBySubject, insertCase, insertCaseEvent } from './queries.js';
+import {
+  findCase,
+  findOpenCaseBySubject,
+  insertCase,
+  insertCaseEvent,
+} from './queries.js';
 import { CASE_HANDLERS } from './types/index.js';
 import { buildFormationFields } from './types/setup.js';
 
 async function requireNoOpenCase(client, companyId, subjectKey) {
-  const existingCase = await findOpenCaseBySubject(client, companyId, subjectKey);
+  const existingCase = await findOpenCaseBySubject(
+    client,
+    companyId,
+    subjectKey,
+  );
   if (existingCase) {
-    throw createRuleError('case_already_open', `Case ${existingCase.number} is open for subject "${subjectKey}"`);
+    throw createRuleError(
+      'case_already_open',
+      `Case ${existingCase.number} is open for subject "${subjectKey}"`,
+    );
   }
 }
 
@@ -25,13 +37,26 @@ async function requireNoOpenCase(client, companyId, subjectKey) {
  * Creates a case with its checklist and returns its detail. A repeated `id` returns the existing case.
  * `client` must hold the lock of `company`, and `formData` must already be validated.
  */
-export async function openCase(client, company, { id = randomUUID(), type, formData, createdAt }) {
+export async function openCase(
+  client,
+  company,
+  { id = randomUUID(), type, formData, createdAt },
+) {
   if (await findCase(client, company.id, id)) {
     return getCaseDetail(client, company.id, id);
   }
   const handler = CASE_HANDLERS[type];
-  const context = { client, company, currentTime: createdAt, currentDate: getUaeDate(createdAt) };
-  const columns = { subjectKey: type, formData, ...(await handler.prepareCase({ ...context, type, formData })) };
+  const context = {
+    client,
+    company,
+    currentTime: createdAt,
+    currentDate: getUaeDate(createdAt),
+  };
+  const columns = {
+    subjectKey: type,
+    formData,
+    ...(await handler.prepareCase({ ...context, type, formData })),
+  };
   await requireNoOpenCase(client, company.id, columns.subjectKey);
   const serviceCase = await insertCase(client, {
     ...columns,
@@ -42,30 +67,52 @@ export async function openCase(client, company, { id = randomUUID(), type, formD
     createdAt,
     updatedAt: createdAt,
   });
-  await insertCaseEvent(client, { caseId: id, stage: 'submitted', authorId: company.ownerId, createdAt });
-  for (const { kind, label = null } of listRequiredDocuments(type, serviceCase.formData)) {
-    await insertDocument(client, { companyId: company.id, caseId: id, kind, label });
+  await insertCaseEvent(client, {
+    caseId: id,
+    stage: 'submitted',
+    authorId: company.ownerId,
+    createdAt,
+  });
+  for (const { kind, holderName = null } of SERVICES[
+    type
+  ].listRequiredDocuments(serviceCase.formData)) {
+    await insertDocument(client, {
+      companyId: company.id,
+      caseId: id,
+      kind,
+      label: holderName,
+    });
   }
   await handler.onOpen?.({ ...context, serviceCase });
-  await notifyOtherParty({ ...context, serviceCase, user: { id: company.ownerId } }, 'case_submitted', { shouldEmail: true });
+  await notifyOtherParty(
+    { ...context, serviceCase, user: { id: company.ownerId } },
+    'case_submitted',
+    { shouldEmail: true },
+  );
   return getCaseDetail(client, company.id, id);
 }
 
-function parseFormData({ type, formData }, clock) {
-  return requireValidInput(SERVICES[type].formSchema, formData, { currentDate: clock.getCurrentDate() });
-}
+const parseFormData = ({ type, formData }) =>
+  requireValidInput(SERVICES[type].formSchema, formData);
 
 export function submitCase({ pool, clock }, companyId, input) {
-  const formData = parseFormData(input, clock);
+  const formData = parseFormData(input);
   return runWithCompanyLock(pool, companyId, (client, company) =>
-    openCase(client, company, { ...input, formData, createdAt: clock.getCurrentTime() }),
+    openCase(client, company, {
+      ...input,
+      formData,
+      createdAt: clock.getCurrentTime(),
+    }),
   );
 }
 
 /** Creates a company in formation and its setup case. Both take the request's `id`, which makes a retry safe. */
 export function startCompany({ pool, clock }, owner, input) {
   const { id = randomUUID(), type } = input;
-  const formData = parseFormData(input, clock);
+  if (!SETUP_TYPES.includes(type)) {
+    throw createValidationError({ type: 'invalid' });
+  }
+  const formData = parseFormData(input);
   const createdAt = clock.getCurrentTime();
   return runInTransaction(pool, async client => {
     await createCompany(client, {
@@ -75,6 +122,11 @@ export function startCompany({ pool, clock }, owner, input) {
       ...buildFormationFields(type, formData),
       createdAt,
     });
-    return openCase(client, await lockCompany(client, id), { id, type, formData, createdAt });
+    return openCase(client, await lockCompany(client, id), {
+      id,
+      type,
+      formData,
+      createdAt,
+    });
   });
 }

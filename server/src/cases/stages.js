@@ -15,11 +15,22 @@ async function completeCase(context, resultInput) {
   const { schema, fileKind } = CASE_RESULTS[serviceCase.type];
   const result = requireValidInput(schema, resultInput, { currentDate });
   const documents = await listCaseDocuments(client, serviceCase.id);
-  if (fileKind && !documents.some(({ isOutput, kind }) => isOutput && kind === fileKind)) {
-    throw createRuleError('result_file_required', `Completion requires an output file of kind "${fileKind}"`);
+  if (
+    fileKind &&
+    !documents.some(({ isOutput, kind }) => isOutput && kind === fileKind)
+  ) {
+    throw createRuleError(
+      'result_file_required',
+      `Completion requires an output file of kind "${fileKind}"`,
+    );
   }
-  const additions = await CASE_HANDLERS[serviceCase.type].onComplete(context, result);
-  await updateCase(client, serviceCase.id, { result: { ...result, ...additions } });
+  const additions = await CASE_HANDLERS[serviceCase.type].onComplete(
+    context,
+    result,
+  );
+  await updateCase(client, serviceCase.id, {
+    result: { ...result, ...additions },
+  });
 }
 
 /** Moves a case to `input.stage`. Stage "completed" takes `input.result`. */
@@ -40,8 +51,16 @@ export function changeStage(dependencies, target, input) {
       await CASE_HANDLERS[serviceCase.type].onAbort?.(context);
     }
     await updateCase(client, serviceCase.id, { stage });
-    await insertCaseEvent(client, { caseId: serviceCase.id, stage, note, authorId: user.id, createdAt: currentTime });
-    await notifyOtherParty(context, `case_${stage}`, { shouldEmail: EMAILED_STAGES.includes(stage) });
+    await insertCaseEvent(client, {
+      caseId: serviceCase.id,
+      stage,
+      note,
+      authorId: user.id,
+      createdAt: currentTime,
+    });
+    await notifyOtherParty(context, `case_${stage}`, {
+      shouldEmail: EMAILED_STAGES.includes(stage),
+    });
   });
 }
 
@@ -50,10 +69,15 @@ export function setVisaStep(dependencies, target, { step, isDone }) {
     const { client, serviceCase } = context;
     requireOpenCase(serviceCase);
     if (serviceCase.type !== 'visa') {
-      throw createRuleError('case_has_no_steps', `Case type is "${serviceCase.type}"; steps require "visa"`);
+      throw createRuleError(
+        'case_has_no_steps',
+        `Case type is "${serviceCase.type}"; steps require "visa"`,
+      );
     }
     const otherSteps = serviceCase.completedSteps.filter(name => name !== step);
-    await updateCase(client, serviceCase.id, { completedSteps: isDone ? [...otherSteps, step] : otherSteps });
+    await updateCase(client, serviceCase.id, {
+      completedSteps: isDone ? [...otherSteps, step] : otherSteps,
+    });
     if (isDone && !serviceCase.completedSteps.includes(step)) {
       await notifyOtherParty(context, 'visa_step_completed');
     }

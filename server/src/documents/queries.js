@@ -1,4 +1,11 @@
-import { buildAssignments, buildValues, empty, queryRow, queryRows, sql } from '../database/query.js';
+import {
+  buildAssignments,
+  buildValues,
+  empty,
+  queryRow,
+  queryRows,
+  sql,
+} from '../database/query.js';
 import { buildPage, isIntegerKey, parseCursor } from '../http/pagination.js';
 
 /** Leaves out `file_key`, which never reaches a client. */
@@ -20,7 +27,11 @@ export function listCaseDocuments(database, caseId) {
 }
 
 /** Lists documents with a file that is not rejected, newest first. A reused file appears once per status. */
-export async function listCompanyFiles(database, companyId, { status, kind, limit, cursor }) {
+export async function listCompanyFiles(
+  database,
+  companyId,
+  { status, kind, limit, cursor },
+) {
   const sortKey = parseCursor(cursor, [isIntegerKey]);
   const rows = await queryRows(
     database,
@@ -49,7 +60,10 @@ export async function insertDocument(client, document) {
 }
 
 export async function updateDocument(client, documentId, changes) {
-  await queryRow(client, sql`UPDATE documents SET ${buildAssignments(changes)} WHERE id = ${documentId}`);
+  await queryRow(
+    client,
+    sql`UPDATE documents SET ${buildAssignments(changes)} WHERE id = ${documentId}`,
+  );
 }
 
 export async function deleteDocument(client, documentId) {
@@ -57,5 +71,10 @@ export async function deleteDocument(client, documentId) {
 }
 
 export async function isFileReferenced(database, fileKey) {
-  return Boolean(await queryRow(database, sql`SELECT id FROM documents WHERE file_key = ${fileKey} LIMIT 1`));
+  return Boolean(
+    await queryRow(
+      database,
+      sql`SELECT id FROM documents WHERE file_key = ${fileKey} LIMIT 1`,
+    ),
+  );
 }

@@ -1,4 +1,4 @@
-import { createSetupCase } from './cases.js';
+import { createSetupCase, createUploadedDocument } from './cases.js';
 import { createCustomer, createDraft } from './invoices.js';
 import { createPerson } from './people.js';
 
@@ -11,6 +11,7 @@ export const recordFactories = {
   personId: async ({ owner }) => (await createPerson(owner)).id,
 
   caseId: async ({ owner }) => (await createSetupCase(owner)).id,
+  documentId: async ({ owner }) => (await createUploadedDocument(owner)).id,
 
   customerId: async ({ owner }) => (await createCustomer(owner)).id,
   invoiceId: async ({ owner }) => (await createDraft(owner)).id,

@@ -6,7 +6,10 @@ export const ctRegistrationHandler = {
   prepareCase({ company }) {
     requireLicensedCompany(company);
     if (company.ctRegistered) {
-      throw createRuleError('already_registered', 'ctRegistered is already true');
+      throw createRuleError(
+        'already_registered',
+        'ctRegistered is already true',
+      );
     }
   },
 

@@ -3,7 +3,10 @@ import { findPerson } from '../../people/queries.js';
 
 export function requireLicensedCompany(company) {
   if (company.status !== 'licensed') {
-    throw createRuleError('company_not_licensed', `Company status is "${company.status}"; this case type requires "licensed"`);
+    throw createRuleError(
+      'company_not_licensed',
+      `Company status is "${company.status}"; this case type requires "licensed"`,
+    );
   }
 }
 
@@ -12,7 +15,11 @@ export async function preparePersonCase({ client, company, type, formData }) {
   requireLicensedCompany(company);
   const { personId } = formData;
   if (!(await findPerson(client, company.id, personId))) {
-    throw createRuleError('person_not_found', `The company has no person with id "${personId}"`, 'personId');
+    throw createRuleError(
+      'person_not_found',
+      `The company has no person with id "${personId}"`,
+      'personId',
+    );
   }
   return { personId, subjectKey: `${type}:${personId}` };
 }

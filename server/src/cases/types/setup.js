@@ -16,23 +16,38 @@ export function buildFormationFields(type, formData) {
 export const setupHandler = {
   prepareCase({ company, formData }) {
     return {
-      subjectKey: company.status === 'in_formation' ? 'formation' : `setup:${formData.tradeNames[0].toLowerCase()}`,
+      subjectKey:
+        company.status === 'in_formation'
+          ? 'formation'
+          : `setup:${formData.tradeNames[0].toLowerCase()}`,
     };
   },
 
   async onOpen({ client, company, serviceCase }) {
     // A new request after a rejection may name another trade name or jurisdiction.
     if (company.status === 'in_formation') {
-      await updateCompany(client, company.id, buildFormationFields(serviceCase.type, serviceCase.formData));
+      await updateCompany(
+        client,
+        company.id,
+        buildFormationFields(serviceCase.type, serviceCase.formData),
+      );
     }
   },
 
   async onComplete({ client, company, serviceCase, currentTime }, result) {
-    const fields = { ...buildFormationFields(serviceCase.type, serviceCase.formData), ...result, status: 'licensed' };
+    const fields = {
+      ...buildFormationFields(serviceCase.type, serviceCase.formData),
+      ...result,
+      status: 'licensed',
+    };
     const licensedCompany =
       company.status === 'in_formation'
         ? await updateCompany(client, company.id, fields)
-        : await createCompany(client, { ...fields, ownerId: company.ownerId, createdAt: currentTime });
+        : await createCompany(client, {
+            ...fields,
+            ownerId: company.ownerId,
+            createdAt: currentTime,
+          });
     return { companyId: licensedCompany.id };
   },
 };

@@ -6,7 +6,10 @@ export const vatRegistrationHandler = {
   prepareCase({ company }) {
     requireLicensedCompany(company);
     if (company.vatRegistered) {
-      throw createRuleError('already_registered', 'vatRegistered is already true');
+      throw createRuleError(
+        'already_registered',
+        'vatRegistered is already true',
+      );
     }
   },
 
