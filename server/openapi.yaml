@@ -83,6 +83,32 @@ paths:
   /companies/{companyId}/hand-over:
     $ref: 'openapi/advisors.yaml#/paths/handOver'
 
+  # Messages
+  /advisor/threads:
+    $ref: 'openapi/messages.yaml#/paths/advisorThreads'
+  /unread-threads:
+    $ref: 'openapi/messages.yaml#/paths/unreadThreads'
+  /companies/{companyId}/threads:
+    $ref: 'openapi/messages.yaml#/paths/threads'
+  /companies/{companyId}/threads/{threadId}:
+    $ref: 'openapi/messages.yaml#/paths/thread'
+  /companies/{companyId}/threads/{threadId}/messages:
+    $ref: 'openapi/messages.yaml#/paths/messages'
+  /companies/{companyId}/threads/{threadId}/attachments:
+    $ref: 'openapi/messages.yaml#/paths/attachments'
+  /companies/{companyId}/threads/{threadId}/messages/{messageId}/read:
+    $ref: 'openapi/messages.yaml#/paths/read'
+  /companies/{companyId}/threads/{threadId}/messages/{messageId}/file:
+    $ref: 'openapi/messages.yaml#/paths/file'
+
+  # Notifications
+  /notifications:
+    $ref: 'openapi/notifications.yaml#/paths/notifications'
+  /notifications/unread-count:
+    $ref: 'openapi/notifications.yaml#/paths/unreadCount'
+  /notifications/read:
+    $ref: 'openapi/notifications.yaml#/paths/read'
+
   # Customers
   /companies/{companyId}/customers:
     $ref: 'openapi/customers.yaml#/paths/customers'

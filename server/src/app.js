@@ -15,6 +15,8 @@ import { createInvoiceEmailsRouter } from './invoices/emails/routes.js';
 import { createPayPageRouter } from './invoices/payPage/routes.js';
 import { createInvoicesRouter } from './invoices/routes.js';
 import { createLedgerRouter } from './ledger/routes.js';
+import { createMessagesRouter } from './messages/routes.js';
+import { createNotificationsRouter } from './notifications/routes.js';
 import { createPeopleRouter } from './people/routes.js';
 import { createReportsRouter } from './reports/routes.js';
 
@@ -51,6 +53,9 @@ export function createApp(dependencies) {
   app.use(createCasesRouter(dependencies));
   app.use(createDocumentsRouter(dependencies));
   app.use(createAdvisorsRouter(dependencies));
+
+  app.use(createMessagesRouter(dependencies));
+  app.use(createNotificationsRouter(dependencies));
 
   app.use(createCustomersRouter(dependencies));
   app.use(createInvoiceEmailsRouter(dependencies));

@@ -8,6 +8,7 @@ import { migrateDatabase } from '../../src/database/migrate.js';
 import { createActor, readBody, scopeToCompany } from '../actors.js';
 import { seedCases } from './cases.js';
 import { seedInvoices } from './invoices.js';
+import { seedMessages } from './messages.js';
 import { seedTransactions } from './transactions.js';
 
 export const TEST_LOGINS = {
@@ -84,6 +85,8 @@ export async function seedDatabaseOnce(serverDependencies) {
   await seedInvoices(context);
 
   await seedCases(context);
+
+  await seedMessages(context);
 
   await promisify(httpServer.close.bind(httpServer))();
 }

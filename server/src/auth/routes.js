@@ -6,6 +6,7 @@ import {
 import { Router } from 'express';
 import { requireValidInput } from '../http/contract.js';
 import { createRateLimit } from '../http/rateLimit.js';
+import { publishLiveEvent } from '../live/events.js';
 import { updateProfile } from './queries.js';
 import { sendSignInCode, verifySignInCode } from './service.js';
 import { revokeSession } from './sessions.js';
@@ -46,6 +47,9 @@ export function createAccountRouter(dependencies) {
 
   router.post('/auth/sign-out', async (request, response) => {
     await revokeSession(dependencies, request.sessionToken);
+    await publishLiveEvent(dependencies.pool, [request.user.id], {
+      type: 'signOut',
+    });
     response.status(204).end();
   });
 

@@ -1,5 +1,6 @@
 import { createSetupCase, createUploadedDocument } from './cases.js';
 import { createCustomer, createDraft } from './invoices.js';
+import { sendAttachment, sendMessage } from './messages.js';
 import { createPerson } from './people.js';
 
 /**
@@ -12,6 +13,10 @@ export const recordFactories = {
 
   caseId: async ({ owner }) => (await createSetupCase(owner)).id,
   documentId: async ({ owner }) => (await createUploadedDocument(owner)).id,
+
+  threadId: async ({ owner }) => (await sendMessage(owner)).threadId,
+  messageId: async ({ owner, ids }) =>
+    (await sendAttachment(owner, { threadId: ids.threadId })).id,
 
   customerId: async ({ owner }) => (await createCustomer(owner)).id,
   invoiceId: async ({ owner }) => (await createDraft(owner)).id,
