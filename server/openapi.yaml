@@ -114,6 +114,8 @@ paths:
     $ref: 'openapi/customers.yaml#/paths/customers'
   /companies/{companyId}/customers/{customerId}:
     $ref: 'openapi/customers.yaml#/paths/customer'
+  /companies/{companyId}/customers/{customerId}/balance:
+    $ref: 'openapi/customers.yaml#/paths/balance'
 
   # Invoice documents
   /companies/{companyId}/invoices/{invoiceId}/emails:
@@ -122,10 +124,24 @@ paths:
   # Invoices
   /companies/{companyId}/unpaid-totals:
     $ref: 'openapi/invoices.yaml#/paths/unpaidTotals'
+  /companies/{companyId}/line-suggestions:
+    $ref: 'openapi/invoices.yaml#/paths/lineSuggestions'
   /companies/{companyId}/invoices:
     $ref: 'openapi/invoices.yaml#/paths/invoices'
   /companies/{companyId}/invoices/{invoiceId}:
     $ref: 'openapi/invoices.yaml#/paths/invoice'
+  /companies/{companyId}/invoices/{invoiceId}/history:
+    $ref: 'openapi/settlements.yaml#/paths/history'
+  /companies/{companyId}/invoices/{invoiceId}/payments:
+    $ref: 'openapi/settlements.yaml#/paths/payments'
+  /companies/{companyId}/invoices/{invoiceId}/payments/{paymentId}/reverse:
+    $ref: 'openapi/settlements.yaml#/paths/paymentReversal'
+  /companies/{companyId}/invoices/{invoiceId}/credit-notes:
+    $ref: 'openapi/settlements.yaml#/paths/creditNotes'
+  /companies/{companyId}/invoices/{invoiceId}/refunds:
+    $ref: 'openapi/settlements.yaml#/paths/refunds'
+  /companies/{companyId}/invoices/{invoiceId}/void:
+    $ref: 'openapi/settlements.yaml#/paths/void'
   /companies/{companyId}/invoices/{invoiceId}/send:
     $ref: 'openapi/invoices.yaml#/paths/send'
 

@@ -77,6 +77,39 @@ paths:
       responses:
         '204': { description: The customer is deleted. }
         default: { $ref: 'common.yaml#/responses/Error' }
+  balance:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+      - {
+          name: customerId,
+          in: path,
+          required: true,
+          schema: { $ref: 'common.yaml#/schemas/Id' },
+        }
+    get:
+      operationId: getCustomerBalance
+      responses:
+        '200':
+          description: The totals of the customer's sent invoices. `invoicedTotal` is net of credit notes.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  [unpaidTotal, overdueTotal, creditTotal, invoicedTotal]
+                properties:
+                  unpaidTotal: { $ref: 'common.yaml#/schemas/Amount' }
+                  overdueTotal: { $ref: 'common.yaml#/schemas/Amount' }
+                  creditTotal: { $ref: 'common.yaml#/schemas/Amount' }
+                  invoicedTotal: { $ref: 'common.yaml#/schemas/Amount' }
+              example:
+                {
+                  unpaidTotal: '26250.00',
+                  overdueTotal: '0.00',
+                  creditTotal: '0.00',
+                  invoicedTotal: '78750.00',
+                }
+        default: { $ref: 'common.yaml#/responses/Error' }
 responses:
   Customer:
     description: The customer.

@@ -23,6 +23,37 @@ paths:
                   notDueTotal: '36330.00',
                 }
         default: { $ref: 'common.yaml#/responses/Error' }
+  lineSuggestions:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+    get:
+      operationId: listLineSuggestions
+      responses:
+        '200':
+          description: The distinct lines of the latest 100 invoices, latest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required: [description, unitPrice, vatRate]
+                      properties:
+                        description: { type: string }
+                        unitPrice: { $ref: 'common.yaml#/schemas/Amount' }
+                        vatRate: { $ref: '#/schemas/VatRate' }
+              example:
+                items:
+                  - {
+                      description: Monthly design retainer,
+                      unitPrice: '12000.00',
+                      vatRate: '5',
+                    }
+        default: { $ref: 'common.yaml#/responses/Error' }
   invoices:
     parameters:
       - $ref: 'common.yaml#/parameters/companyId'
@@ -34,6 +65,12 @@ paths:
             in: query,
             schema: { $ref: '#/schemas/InvoiceStatus' },
           }
+        - {
+            name: customerId,
+            in: query,
+            schema: { $ref: 'common.yaml#/schemas/Id' },
+          }
+        - $ref: 'common.yaml#/parameters/search'
         - $ref: 'common.yaml#/parameters/limit'
         - $ref: 'common.yaml#/parameters/cursor'
       responses:
@@ -114,7 +151,9 @@ paths:
       - $ref: '#/parameters/invoiceId'
     post:
       operationId: sendInvoice
-      description: Numbers, posts and e-mails a draft. Repeating it changes nothing.
+      description: Numbers, posts and e-mails a draft. Repeating it changes nothing. A stale `version` is a 409.
+      parameters:
+        - $ref: 'common.yaml#/parameters/version'
       responses:
         '200': { $ref: '#/responses/Invoice' }
         default: { $ref: 'common.yaml#/responses/Error' }
@@ -194,6 +233,7 @@ schemas:
       amountCredited: { $ref: 'common.yaml#/schemas/Amount' }
       amountRefunded: { $ref: 'common.yaml#/schemas/Amount' }
       balance: { $ref: 'common.yaml#/schemas/Amount' }
+      lastPaymentDate: { $ref: 'common.yaml#/schemas/NullableDate' }
       version: { $ref: 'common.yaml#/schemas/Version' }
   Party:
     type: object
@@ -215,6 +255,8 @@ schemas:
           reference: { $ref: 'common.yaml#/schemas/NullableText' }
           note: { $ref: 'common.yaml#/schemas/NullableText' }
           voidDate: { $ref: 'common.yaml#/schemas/NullableDate' }
+          hasPayments:
+            { type: boolean, description: Reversed payments count too. }
           isTaxInvoice: { type: boolean, nullable: true }
           supplier: { $ref: '#/schemas/Party' }
           recipient: { $ref: '#/schemas/Party' }
@@ -235,3 +277,5 @@ schemas:
                 vatRate: { $ref: '#/schemas/VatRate' }
                 lineNet: { $ref: 'common.yaml#/schemas/Amount' }
                 lineVat: { $ref: 'common.yaml#/schemas/Amount' }
+                creditedNet: { $ref: 'common.yaml#/schemas/Amount' }
+                creditedVat: { $ref: 'common.yaml#/schemas/Amount' }

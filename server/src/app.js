@@ -14,6 +14,7 @@ import { createRequestLogger } from './http/requestLogger.js';
 import { createInvoiceEmailsRouter } from './invoices/emails/routes.js';
 import { createPayPageRouter } from './invoices/payPage/routes.js';
 import { createInvoicesRouter } from './invoices/routes.js';
+import { createSettlementRouter } from './invoices/settlementRoutes.js';
 import { createLedgerRouter } from './ledger/routes.js';
 import { createMessagesRouter } from './messages/routes.js';
 import { createNotificationsRouter } from './notifications/routes.js';
@@ -59,6 +60,7 @@ export function createApp(dependencies) {
 
   app.use(createCustomersRouter(dependencies));
   app.use(createInvoiceEmailsRouter(dependencies));
+  app.use(createSettlementRouter(dependencies));
   app.use(createInvoicesRouter(dependencies));
 
   app.use(createLedgerRouter(dependencies));

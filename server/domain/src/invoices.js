@@ -60,14 +60,22 @@ export const invoiceSchema = yup.object({
     .test('total', 'number_too_large', hasTotalWithinLimit),
 });
 
+export function calculateLineVat(lineNet, vatRate) {
+  return vatRate === STANDARD_VAT_RATE
+    ? calculateVatOnNet(lineNet)
+    : ZERO_AMOUNT;
+}
+
+export function sumInvoiceLines(lines) {
+  const subtotal = sumAmounts(lines.map(line => line.lineNet));
+  const vatTotal = sumAmounts(lines.map(line => line.lineVat));
+  return { subtotal, vatTotal, total: sumAmounts([subtotal, vatTotal]) };
+}
+
 /** The net is rounded before its VAT is computed, and VAT is rounded per line. */
 export function calculateLineAmounts({ qty, unitPrice, vatRate }) {
   const lineNet = multiplyAmount(unitPrice, qty);
-  return {
-    lineNet,
-    lineVat:
-      vatRate === STANDARD_VAT_RATE ? calculateVatOnNet(lineNet) : ZERO_AMOUNT,
-  };
+  return { lineNet, lineVat: calculateLineVat(lineNet, vatRate) };
 }
 
 export function calculateInvoiceTotals(inputLines) {
@@ -75,9 +83,7 @@ export function calculateInvoiceTotals(inputLines) {
     ...line,
     ...calculateLineAmounts(line),
   }));
-  const subtotal = sumAmounts(lines.map(line => line.lineNet));
-  const vatTotal = sumAmounts(lines.map(line => line.lineVat));
-  return { lines, subtotal, vatTotal, total: sumAmounts([subtotal, vatTotal]) };
+  return { lines, ...sumInvoiceLines(lines) };
 }
 
 /** A positive balance is a receivable; a negative balance is customer credit. */

@@ -68,6 +68,20 @@ export function updateCustomer(client, customerId, changes) {
   );
 }
 
+/** Sums the customer's sent invoices. Credit on one invoice is not offset against another's balance. */
+export function getCustomerBalance(database, customerId, currentDate) {
+  return queryRow(
+    database,
+    sql`
+    SELECT
+      coalesce(sum(balance) FILTER (WHERE balance > 0), 0.00) AS unpaid_total,
+      coalesce(sum(balance) FILTER (WHERE balance > 0 AND due_date < ${currentDate}), 0.00) AS overdue_total,
+      coalesce(sum(-balance) FILTER (WHERE balance < 0), 0.00) AS credit_total,
+      coalesce(sum(total - amount_credited), 0.00) AS invoiced_total
+    FROM invoices WHERE customer_id = ${customerId} AND NOT is_deleted AND settlement_status <> 'draft'`,
+  );
+}
+
 export async function hasInvoices(database, customerId) {
   return Boolean(
     await queryRow(

@@ -1,14 +1,14 @@
 import { Router } from 'express';
 import { requireClient } from '../auth/guards.js';
 import { requireFound } from '../http/errors.js';
-import { findCustomer, listCustomers } from './queries.js';
+import { findCustomer, getCustomerBalance, listCustomers } from './queries.js';
 import { createCustomer, deleteCustomer, editCustomer } from './service.js';
 
 const LIST_PATH = '/companies/:companyId/customers';
 const ITEM_PATH = `${LIST_PATH}/:customerId`;
 
 export function createCustomersRouter(dependencies) {
-  const { pool } = dependencies;
+  const { pool, clock } = dependencies;
   const router = Router();
 
   router.get(LIST_PATH, async ({ company, query }, response) => {
@@ -27,6 +27,16 @@ export function createCustomersRouter(dependencies) {
         await findCustomer(pool, company.id, params.customerId),
         'customer',
       ),
+    );
+  });
+
+  router.get(`${ITEM_PATH}/balance`, async ({ company, params }, response) => {
+    const customer = requireFound(
+      await findCustomer(pool, company.id, params.customerId),
+      'customer',
+    );
+    response.json(
+      await getCustomerBalance(pool, customer.id, clock.getCurrentDate()),
     );
   });
 

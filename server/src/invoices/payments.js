@@ -1,59 +1,51 @@
 import { randomUUID } from 'node:crypto';
+import { getUaeDate } from '@marsa/domain/dates';
+import { getReversalErrorCode } from '@marsa/domain/invoiceActions';
 import {
-  calculateInvoiceBalance,
-  getSettlementStatus,
-} from '@marsa/domain/invoices';
-import { sumAmounts } from '@marsa/domain/money';
-import { cardPaymentSchema } from '@marsa/domain/payments';
-import { runWithCompanyLock } from '../companies/lock.js';
+  compareAmounts,
+  subtractAmounts,
+  sumAmounts,
+} from '@marsa/domain/money';
+import { cardPaymentSchema, manualPaymentSchema } from '@marsa/domain/payments';
 import { requireValidInput } from '../http/contract.js';
-import { requireFound } from '../http/errors.js';
-import { ACCOUNTS } from '../ledger/accounts.js';
-import { createDebitLine } from '../ledger/journal.js';
-import { recordTransaction } from '../ledger/service.js';
-import { findCardPayment, insertPayment } from './paymentQueries.js';
-import { buildBalanceLines } from './postings.js';
+import { createRuleError, requireFound } from '../http/errors.js';
+import { reverseTransactionEntry } from '../ledger/journal.js';
+import { postCashMovement } from './cashMovements.js';
+import { queueInvoiceEmail } from './emails/queue.js';
+import { notifyOwnerOfCardPayment } from './notifications.js';
 import {
-  findInvoice,
-  findInvoiceByPayLinkId,
-  updateInvoice,
-} from './queries.js';
+  findCardPayment,
+  findPayment,
+  insertPayment,
+  markPaymentReversed,
+} from './paymentQueries.js';
+import { findInvoiceByPayLinkId } from './queries.js';
+import {
+  reclassifyBalances,
+  requireInvoiceAction,
+  runWithInvoice,
+  updateSettlement,
+} from './settlement.js';
 
-/** Stores changed amounts with the balance and status that follow, and returns the balance's journal lines. */
-async function updateSettlement(client, invoice, changes) {
-  const changedInvoice = { ...invoice, ...changes };
-  const balance = calculateInvoiceBalance(changedInvoice);
-  await updateInvoice(client, invoice.id, {
-    ...changes,
-    balance,
-    settlementStatus: getSettlementStatus(changedInvoice),
+async function addPayment(client, invoice, values) {
+  const payment = await insertPayment(client, {
+    ...values,
+    invoiceId: invoice.id,
   });
-  return buildBalanceLines(invoice.balance, balance);
+  await updateSettlement(client, invoice, {
+    amountPaid: sumAmounts([invoice.amountPaid, payment.amount]),
+  });
+  await postCashMovement(client, invoice, 'payment', payment);
+  return payment;
 }
 
-/** A payment and its income transaction share one id. */
-async function addPayment(client, invoice, payment) {
-  const { id, amount, date } = payment;
-  await insertPayment(client, { ...payment, invoiceId: invoice.id });
-  const balanceLines = await updateSettlement(client, invoice, {
-    amountPaid: sumAmounts([invoice.amountPaid, amount]),
+function queueReceipt(client, invoice, payment, createdAt) {
+  return queueInvoiceEmail(client, {
+    invoice,
+    kind: 'receipt',
+    paymentId: payment.id,
+    createdAt,
   });
-  const transaction = {
-    id,
-    amount,
-    date,
-    companyId: invoice.companyId,
-    invoiceId: invoice.id,
-    source: 'payment',
-    direction: 'income',
-    category: 'revenue',
-    description: invoice.number,
-    counterparty: invoice.customerName,
-  };
-  await recordTransaction(client, transaction, [
-    createDebitLine(ACCOUNTS.cash, amount),
-    ...balanceLines,
-  ]);
 }
 
 /** Handles the gateway's `paid` event. Money above the balance, or after a void, becomes customer credit. */
@@ -63,22 +55,93 @@ export async function recordCardPayment({ pool, clock }, event) {
     await findInvoiceByPayLinkId(pool, linkId),
     'pay link',
   );
-  await runWithCompanyLock(pool, companyId, async client => {
-    if (await findCardPayment(client, invoiceId, ref)) {
-      return;
+  await runWithInvoice(
+    pool,
+    companyId,
+    invoiceId,
+    async (client, invoice, company) => {
+      if (await findCardPayment(client, invoiceId, ref)) {
+        return;
+      }
+      const payment = await addPayment(client, invoice, {
+        id: randomUUID(),
+        amount,
+        method: 'card',
+        externalRef: ref,
+        date: clock.getCurrentDate(),
+        paidAt: clock.getCurrentTime(),
+      });
+      await queueReceipt(client, invoice, payment, payment.paidAt);
+      await notifyOwnerOfCardPayment(client, company, invoice, payment);
+    },
+  );
+}
+
+/** `date` defaults to the date of `paidAt`, which defaults to the current time. */
+export function recordManualPayment(
+  { pool, clock },
+  companyId,
+  invoiceId,
+  { id = randomUUID(), paidAt = clock.getCurrentTime(), ...input },
+) {
+  return runWithInvoice(pool, companyId, invoiceId, async (client, invoice) => {
+    const existingPayment = await findPayment(client, invoiceId, id);
+    if (existingPayment) {
+      return existingPayment;
     }
-    const payment = {
-      id: randomUUID(),
-      amount,
-      method: 'card',
-      externalRef: ref,
-      date: clock.getCurrentDate(),
-      paidAt: clock.getCurrentTime(),
-    };
-    await addPayment(
-      client,
-      await findInvoice(client, companyId, invoiceId),
-      payment,
+    const currentDate = clock.getCurrentDate();
+    requireInvoiceAction(invoice, 'record_payment', currentDate);
+    const { shouldEmailReceipt, ...values } = requireValidInput(
+      manualPaymentSchema,
+      { date: getUaeDate(paidAt), ...input },
+      { invoice, currentDate },
     );
+    if (compareAmounts(values.amount, invoice.balance) > 0) {
+      throw createRuleError(
+        'payment_exceeds_balance',
+        `amount ${values.amount} exceeds the balance ${invoice.balance}`,
+        'amount',
+      );
+    }
+    const payment = await addPayment(client, invoice, {
+      ...values,
+      id,
+      paidAt,
+    });
+    if (shouldEmailReceipt) {
+      await queueReceipt(client, invoice, payment, clock.getCurrentTime());
+    }
+    return payment;
+  });
+}
+
+/** Cancels a mistaken manual payment as of its own date. A repeated call changes nothing. */
+export function reversePayment(
+  { pool, clock },
+  companyId,
+  invoiceId,
+  paymentId,
+) {
+  return runWithInvoice(pool, companyId, invoiceId, async (client, invoice) => {
+    const payment = requireFound(
+      await findPayment(client, invoiceId, paymentId),
+      'payment',
+    );
+    if (payment.reversedAt) {
+      return payment;
+    }
+    const errorCode = getReversalErrorCode(invoice, payment);
+    if (errorCode) {
+      throw createRuleError(
+        errorCode,
+        `Payment ${paymentId} cannot be reversed: ${errorCode}`,
+      );
+    }
+    await updateSettlement(client, invoice, {
+      amountPaid: subtractAmounts(invoice.amountPaid, payment.amount),
+    });
+    await reverseTransactionEntry(client, paymentId);
+    await reclassifyBalances(client, invoice, 'payment');
+    return markPaymentReversed(client, paymentId, clock.getCurrentTime());
   });
 }

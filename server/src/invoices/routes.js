@@ -2,7 +2,12 @@ import { Router } from 'express';
 import { requireClient } from '../auth/guards.js';
 import { requireFound } from '../http/errors.js';
 import { createDraft, deleteDraft, editDraft } from './drafts.js';
-import { findInvoice, getUnpaidTotals, listInvoices } from './queries.js';
+import {
+  findInvoice,
+  getUnpaidTotals,
+  listInvoices,
+  listLineSuggestions,
+} from './queries.js';
 import { sendInvoice } from './send.js';
 import { serializeInvoice } from './serialize.js';
 
@@ -20,6 +25,13 @@ export function createInvoicesRouter(dependencies) {
       response.json(
         await getUnpaidTotals(pool, company.id, clock.getCurrentDate()),
       );
+    },
+  );
+
+  router.get(
+    '/companies/:companyId/line-suggestions',
+    async ({ company }, response) => {
+      response.json({ items: await listLineSuggestions(pool, company.id) });
     },
   );
 
@@ -79,10 +91,15 @@ export function createInvoicesRouter(dependencies) {
   router.post(
     `${ITEM_PATH}/send`,
     requireClient,
-    async ({ company, params }, response) => {
+    async ({ company, params, query }, response) => {
       response.json(
         serialize(
-          await sendInvoice(dependencies, company.id, params.invoiceId),
+          await sendInvoice(
+            dependencies,
+            company.id,
+            params.invoiceId,
+            query.version,
+          ),
         ),
       );
     },

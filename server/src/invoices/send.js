@@ -13,6 +13,7 @@ import {
   createUnavailableError,
   requireFound,
 } from '../http/errors.js';
+import { requireCurrentVersion } from '../http/versioning.js';
 import { postJournalEntry } from '../ledger/journal.js';
 import { queueInvoiceEmail } from './emails/queue.js';
 import { buildBalanceLines, buildSaleLines } from './postings.js';
@@ -37,6 +38,7 @@ export function sendInvoice(
   { pool, clock, paymentGateway },
   companyId,
   invoiceId,
+  version,
 ) {
   return runWithCompanyLock(pool, companyId, async (client, company) => {
     const invoice = requireFound(
@@ -46,6 +48,7 @@ export function sendInvoice(
     if (invoice.settlementStatus !== 'draft') {
       return invoice;
     }
+    requireCurrentVersion(invoice, version);
     const errorCode = getSendErrorCode(
       company,
       invoice,

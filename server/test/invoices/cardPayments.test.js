@@ -5,6 +5,7 @@ import {
   getInvoice,
   getPayPath,
   postPaidEvent,
+  voidInvoice,
 } from '../support/invoices.js';
 import { listTransactions } from '../support/ledger.js';
 import { startTestServer } from '../support/testServer.js';
@@ -53,4 +54,34 @@ test('charges the current balance through the pay link', async () => {
     new URL(response.headers.location).searchParams.get('amount'),
     '65.00',
   );
+});
+
+async function listOwnerEmailSubjects(owner) {
+  await server.runJobs();
+  return server.listEmails(owner.user.email).map(email => email.subject);
+}
+
+for (const [amount, expectedSubject] of [
+  ['105.00', 'Falcon Events paid AED 105.00'],
+  ['130.00', 'INV-0001 was overpaid by AED 25.00'],
+]) {
+  test(`notifies the owner of a card payment of ${amount} on a balance of 105.00`, async () => {
+    const owner = await server.createOwner();
+
+    await postPaidEvent(server, await createSentInvoice(owner), amount);
+
+    assert.deepEqual(await listOwnerEmailSubjects(owner), [expectedSubject]);
+  });
+}
+
+test('notifies the owner of card money after a void', async () => {
+  const owner = await server.createOwner();
+  const invoice = await createSentInvoice(owner);
+  await voidInvoice(owner, invoice);
+
+  await postPaidEvent(server, invoice, '105.00');
+
+  assert.deepEqual(await listOwnerEmailSubjects(owner), [
+    'Void invoice INV-0001 was paid',
+  ]);
 });

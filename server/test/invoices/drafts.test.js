@@ -79,3 +79,18 @@ test('rejects deleting a sent invoice', async () => {
     'invoice_not_draft',
   );
 });
+
+test('rejects a Send of a draft that changed after the user saw it', async () => {
+  const owner = await server.createOwner();
+  const draft = await createDraft(owner);
+  await owner.put(`/invoices/${draft.id}`, {
+    ...draft,
+    note: 'Edited on another phone',
+  });
+
+  const response = await owner
+    .post(`/invoices/${draft.id}/send`)
+    .query({ version: draft.version });
+
+  assert.equal(response.status, 409);
+});

@@ -54,3 +54,49 @@ export function postPaidEvent(server, invoice, amount, ref = randomUUID()) {
 }
 
 export const getPayPath = invoice => new URL(invoice.payUrl).pathname;
+
+export const recordPayment = (owner, invoice, fields) =>
+  owner.post(`/invoices/${invoice.id}/payments`, {
+    amount: '40.00',
+    method: 'bank',
+    ...fields,
+  });
+
+export const createPayment = (owner, invoice, fields) =>
+  readBody(recordPayment(owner, invoice, fields));
+
+export const reversePayment = (owner, payment) =>
+  owner.post(`/invoices/${payment.invoiceId}/payments/${payment.id}/reverse`);
+
+/** `lineNet` is shorthand for a credit on the first line. */
+export const issueCreditNote = (
+  owner,
+  invoice,
+  { lineNet = '20.00', ...fields } = {},
+) =>
+  owner.post(`/invoices/${invoice.id}/credit-notes`, {
+    reason: 'Agreed discount',
+    lines: [{ invoiceLineId: invoice.lines[0].id, lineNet }],
+    ...fields,
+  });
+
+export const createCreditNote = (owner, invoice, fields) =>
+  readBody(issueCreditNote(owner, invoice, fields));
+
+export const recordRefund = (owner, invoice, fields) =>
+  owner.post(`/invoices/${invoice.id}/refunds`, {
+    amount: '40.00',
+    method: 'bank',
+    ...fields,
+  });
+
+export const voidInvoice = (owner, invoice, fields) =>
+  owner.post(`/invoices/${invoice.id}/void`, fields);
+
+export async function listInvoiceHistory(owner, invoice) {
+  return (await readBody(owner.get(`/invoices/${invoice.id}/history`))).items;
+}
+
+/** Sends the draft `invoiceId` if it is still a draft, and returns the sent invoice. */
+export const ensureInvoiceSent = (owner, invoiceId) =>
+  readBody(sendInvoice(owner, { id: invoiceId }));

@@ -1,7 +1,12 @@
 import { createSetupCase, createUploadedDocument } from './cases.js';
-import { createCustomer, createDraft } from './invoices.js';
 import { sendAttachment, sendMessage } from './messages.js';
 import { createPerson } from './people.js';
+import {
+  createCustomer,
+  createDraft,
+  createPayment,
+  ensureInvoiceSent,
+} from './invoices.js';
 
 /**
  * One factory per path parameter of openapi.yaml: `({ server, owner, advisor, ids }) => id` of a
@@ -20,4 +25,7 @@ export const recordFactories = {
 
   customerId: async ({ owner }) => (await createCustomer(owner)).id,
   invoiceId: async ({ owner }) => (await createDraft(owner)).id,
+  paymentId: async ({ owner, ids }) =>
+    (await createPayment(owner, await ensureInvoiceSent(owner, ids.invoiceId)))
+      .id,
 };
