@@ -7,6 +7,7 @@ async function fillShareholder(phone, fullName, share) {
 }
 
 async function fillSetupForm(phone, [firstShare, secondShare]) {
+  await phone.press('Start request');
   await phone.select('Free zone', 'DMCC');
   await phone.select('Legal form', 'FZCO');
   await phone.press('Continue');
@@ -64,6 +65,7 @@ test('acceptance 3: shares of 60 and 30 block the request', async ({
 test('"Start a company" ends on the new case', async ({ phone, backend }) => {
   await phone.open(await backend.createUser());
   await phone.press('Start a company');
+  await phone.pressText('Free zone setup');
   await fillSetupForm(phone, ['60', '40']);
 
   await phone.press('Submit request');

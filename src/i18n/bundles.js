@@ -22,6 +22,8 @@ import invoicesAr from './ar/invoices.json';
 import invoicesEn from './en/invoices.json';
 import jurisdictionsAr from './ar/jurisdictions.json';
 import jurisdictionsEn from './en/jurisdictions.json';
+import peopleAr from './ar/people.json';
+import peopleEn from './en/people.json';
 import reportsAr from './ar/reports.json';
 import reportsEn from './en/reports.json';
 import servicesAr from './ar/services.json';
@@ -43,6 +45,7 @@ export const STRING_BUNDLES = [
   { en: invoiceDocumentsEn, ar: invoiceDocumentsAr },
   { en: invoicesEn, ar: invoicesAr },
   { en: jurisdictionsEn, ar: jurisdictionsAr },
+  { en: peopleEn, ar: peopleAr },
   { en: reportsEn, ar: reportsAr },
   { en: servicesEn, ar: servicesAr },
   { en: syncEn, ar: syncAr },

@@ -1,11 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
+
+function StepAnswers({ step, values }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (step.Summary) {
+    return <step.Summary values={values} />;
+  }
+  return step
+    .summarize(t, values, format)
+    .filter(Boolean)
+    .map((line, lineIndex) => <AppText key={lineIndex}>{line}</AppText>);
+}
 
 /** Lists the answers of a step form. With `onEdit(stepIndex)`, each step has an Edit link. */
 export default function ReviewStep({ steps, values, onEdit }) {
@@ -20,9 +33,7 @@ export default function ReviewStep({ steps, values, onEdit }) {
               <AppText variant="caption" secondary>
                 {label}
               </AppText>
-              {step.summarize(t, values).map((line, lineIndex) => (
-                <AppText key={lineIndex}>{line}</AppText>
-              ))}
+              <StepAnswers step={step} values={values} />
             </View>
             {onEdit && (
               <Button

@@ -8,6 +8,7 @@ export default function SelectField({
   name,
   label,
   options,
+  filters,
   onChange,
   ...frameProps
 }) {
@@ -31,6 +32,7 @@ export default function SelectField({
         isOpen={sheet.isOpen}
         title={label}
         options={options}
+        filters={filters}
         selectedValues={[field.value]}
         onSelect={selectValue}
         onClose={sheet.close}

@@ -1,5 +1,5 @@
 import { parseInput } from '@marsa/domain/fields';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
@@ -13,6 +13,7 @@ import Screen from '../Screen';
 import SegmentedProgress from '../SegmentedProgress';
 import FormBody from './FormBody';
 import ReviewStep from './ReviewStep';
+import StepFormIntro from './StepFormIntro';
 import { useForm } from './useForm';
 import { useSavedProgress } from './useSavedProgress';
 
@@ -32,6 +33,7 @@ function LoadedStepForm({
   const { progress, saveProgress, clearProgress } = savedProgress;
   const [requestId] = useState(progress?.requestId ?? createUuid);
   const [stepIndex, setStepIndex] = useState(progress?.stepIndex ?? 0);
+  const [isResumed] = useState(Boolean(progress));
   const form = useForm({
     schema,
     initialValues: { ...initialValues, ...progress?.values },
@@ -45,9 +47,14 @@ function LoadedStepForm({
   const stepCount = steps.length + 1;
 
   const storeProgress = useEffectEvent(saveProgress);
+  // Once changed, a form stays touched, so that undoing the change is stored too.
+  const isTouchedRef = useRef(false);
   useEffect(() => {
-    storeProgress({ requestId, stepIndex, values: form.values });
-  }, [requestId, stepIndex, form.values]);
+    isTouchedRef.current ||= form.isDirty;
+    if (isTouchedRef.current || isResumed) {
+      storeProgress({ requestId, stepIndex, values: form.values });
+    }
+  }, [requestId, stepIndex, form.values, form.isDirty, isResumed]);
 
   function openStep(index) {
     form.hideErrors();
@@ -116,7 +123,11 @@ function LoadedStepForm({
         {step ? (
           <step.Fields />
         ) : (
-          <ReviewStep steps={steps} values={form.values} onEdit={openStep} />
+          <ReviewStep
+            steps={steps}
+            values={parseInput(schema, form.values).values ?? form.values}
+            onEdit={openStep}
+          />
         )}
       </FormBody>
     </Screen>
@@ -124,18 +135,26 @@ function LoadedStepForm({
 }
 
 /**
- * A form in steps with a final review. Its progress is stored under `progressName` until it is submitted.
+ * A form in steps, after the page `intro` and before a final review. From its first change until it
+ * is submitted, its values are stored unencrypted under `progressName`: no field may hold a passport number.
  *
- * A step is `{ textKey, fieldNames, Fields, summarize(t, values), getErrorText?(t, form) }`. `textKey`
- * holds its `title`, `description` and `label` strings. `onSubmit(values, requestId)` gets an id that
- * stays the same across retries.
+ * A step is `{ textKey, fieldNames, Fields, summarize(t, values, format), getErrorText?(t, form) }`; a
+ * `Summary` component replaces `summarize` when the answers need a query. `textKey` holds its `title`,
+ * `description` and `label` strings. `onSubmit(values, requestId)` gets an id that stays the same across retries.
  */
-export default function StepForm({ progressName, ...props }) {
+export default function StepForm({ progressName, intro, ...props }) {
   const savedProgress = useSavedProgress(progressName);
-  return savedProgress.progress === undefined ? (
-    <Screen isPlain title={props.title} />
-  ) : (
+  const [isStarted, setIsStarted] = useState(false);
+  return isStarted ? (
     <LoadedStepForm {...props} savedProgress={savedProgress} />
+  ) : (
+    <StepFormIntro
+      title={props.title}
+      savedProgress={savedProgress}
+      onStart={() => setIsStarted(true)}
+    >
+      {intro}
+    </StepFormIntro>
   );
 }
 

@@ -14,6 +14,9 @@ export function useSavedProgress(name) {
   return {
     progress,
     saveProgress: nextProgress => writeJson(storage, storageKey, nextProgress),
-    clearProgress: () => storage.removeItem(storageKey),
+    async clearProgress() {
+      await storage.removeItem(storageKey);
+      setProgress(null);
+    },
   };
 }

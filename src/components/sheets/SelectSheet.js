@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { containsText } from '../../utils/text';
 import EmptyState from '../EmptyState';
@@ -8,12 +8,23 @@ import Icon from '../Icon';
 import ListRow from '../ListRow';
 import SearchBar from '../SearchBar';
 import BottomSheet from './BottomSheet';
+import OptionFilter from './OptionFilter';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;
+
+function matchesFilters({ tags }, filterValues) {
+  return (
+    !tags ||
+    Object.entries(filterValues).every(
+      ([name, value]) => value === null || tags[name].includes(value),
+    )
+  );
+}
 
 function OpenSelectSheet({
   title,
   options,
+  filters = [],
   selectedValues = [],
   createCustomOption,
   onSelect,
@@ -21,11 +32,14 @@ function OpenSelectSheet({
 }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const [filterValues, setFilterValues] = useState({});
   const search = searchText.trim();
   const isSearchable =
     options.length > MAX_OPTIONS_WITHOUT_SEARCH || Boolean(createCustomOption);
-  const matchingOptions = options.filter(option =>
-    containsText([option.label, option.description], search),
+  const matchingOptions = options.filter(
+    option =>
+      containsText([option.label, option.description], search) &&
+      matchesFilters(option, filterValues),
   );
 
   function renderOption({ item: option }) {
@@ -56,6 +70,20 @@ function OpenSelectSheet({
           onChangeText={setSearchText}
         />
       )}
+      {filters.length > 0 && (
+        <View>
+          {filters.map(({ name, ...filter }) => (
+            <OptionFilter
+              key={name}
+              {...filter}
+              value={filterValues[name] ?? null}
+              onChange={value =>
+                setFilterValues({ ...filterValues, [name]: value })
+              }
+            />
+          ))}
+        </View>
+      )}
       <FlatList
         data={
           search && createCustomOption
@@ -82,7 +110,8 @@ function OpenSelectSheet({
 
 /**
  * Picks one of `options`, each `{ value, label, description?, icon?, tone? }`. A long list is searchable.
- * `createCustomOption(searchText)` adds an option for free text.
+ * `createCustomOption(searchText)` adds an option for free text. Each of `filters` is
+ * `{ name, label, allLabel, options }` and matches `option.tags[name]`; an option without `tags` always matches.
  */
 export default function SelectSheet({ isOpen, ...props }) {
   return isOpen ? <OpenSelectSheet {...props} /> : null;

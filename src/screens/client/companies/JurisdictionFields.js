@@ -16,10 +16,31 @@ function listFreeZoneOptions(t) {
       t(`emirates.${zone.emirate}`),
       ...zone.focus.map(focus => t(`zoneFocus.${focus}`)),
     ].join(' · '),
+    tags: { emirate: [zone.emirate], focus: zone.focus },
   }));
   return [
     ...zoneOptions,
     { value: OTHER_FREE_ZONE, label: t('freeZones.other') },
+  ];
+}
+
+function listZoneFilters(t, emirateOptions) {
+  const focusOptions = [...new Set(FREE_ZONES.flatMap(zone => zone.focus))].map(
+    value => ({ value, label: t(`zoneFocus.${value}`) }),
+  );
+  return [
+    {
+      name: 'emirate',
+      label: t('company.emirate'),
+      allLabel: t('setup.freeZone.allEmirates'),
+      options: emirateOptions,
+    },
+    {
+      name: 'focus',
+      label: t('setup.freeZone.focus'),
+      allLabel: t('setup.freeZone.anyFocus'),
+      options: focusOptions,
+    },
   ];
 }
 
@@ -45,6 +66,7 @@ export default function JurisdictionFields({ jurisdictionType }) {
         name="jurisdiction"
         label={t('company.types.freezone')}
         options={listFreeZoneOptions(t)}
+        filters={listZoneFilters(t, emirateOptions)}
       />
       {values.jurisdiction === OTHER_FREE_ZONE && (
         <>

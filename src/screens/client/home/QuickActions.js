@@ -20,9 +20,9 @@ const ACTIONS = [
     route: ['TransactionEditor'],
   },
   {
-    labelKey: 'home.newRequest',
-    icon: 'briefcase-plus-outline',
-    route: ['Services'],
+    labelKey: 'people.newVisa',
+    icon: 'passport',
+    route: ['ServiceRequest', { type: 'visa' }],
   },
 ];
 

@@ -1,41 +1,35 @@
+import { SETUP_TYPES } from '@marsa/domain/services';
 import { useTranslation } from 'react-i18next';
-import { startCompany } from '../../../api/cases';
-import { getCompany } from '../../../api/companies';
-import StepForm from '../../../components/form/StepForm';
-import { useApiClient } from '../../../hooks/useSession';
-import { showToast } from '../../../utils/toast';
-import { useOpenCompany } from '../companies/useOpenCompany';
-import { freeZoneSetupForm } from './forms/freeZoneSetupForm';
+import { ScrollView, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import ListRow from '../../../components/ListRow';
+import Screen from '../../../components/Screen';
+import { layout } from '../../../styles/layout';
+import { SERVICE_ICONS } from './serviceIcons';
 
-export default function StartCompanyScreen() {
+export default function StartCompanyScreen({ navigation }) {
   const { t } = useTranslation();
-  const client = useApiClient();
-  const openCompany = useOpenCompany();
-
-  async function submitSetup(formData, id) {
-    const setupCase = await startCompany(client, {
-      id,
-      type: 'free_zone_setup',
-      formData,
-    });
-    return {
-      setupCase,
-      company: await getCompany(client, setupCase.companyId),
-    };
-  }
-
   return (
-    <StepForm
-      {...freeZoneSetupForm}
-      title={t('services.types.free_zone_setup.title')}
-      progressName="startCompany"
-      onSubmit={submitSetup}
-      onSuccess={({ setupCase, company }) => {
-        showToast(t('cases.submitted'));
-        openCompany(company, [
-          { name: 'CaseDetail', params: { caseId: setupCase.id } },
-        ]);
-      }}
-    />
+    <Screen title={t('company.start')}>
+      <ScrollView contentContainerStyle={layout.screenContent}>
+        <View>
+          <AppText role="heading" variant="title">
+            {t('startCompany.title')}
+          </AppText>
+          <AppText secondary>{t('startCompany.description')}</AppText>
+        </View>
+        {SETUP_TYPES.map(type => (
+          <Card key={type} isList>
+            <ListRow
+              {...SERVICE_ICONS[type]}
+              title={t(`services.types.${type}.title`)}
+              subtitle={t(`startCompany.${type}`)}
+              onPress={() => navigation.navigate('FormationRequest', { type })}
+            />
+          </Card>
+        ))}
+      </ScrollView>
+    </Screen>
   );
 }

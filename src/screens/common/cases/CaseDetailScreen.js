@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import ReviewStep from '../../../components/form/ReviewStep';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import Section from '../../../components/Section';
 import Skeleton from '../../../components/Skeleton';
 import { useCase } from '../../../hooks/useCases';
-import { freeZoneSetupForm } from '../../client/services/forms/freeZoneSetupForm';
+import { RequestSummary } from '../../client/services';
 import CaseTimeline from './CaseTimeline';
 import StageBadge from './StageBadge';
 
@@ -29,10 +28,7 @@ export default function CaseDetailScreen({ route }) {
             <>
               <CaseTimeline serviceCase={serviceCase} />
               <Section title={t('cases.request')}>
-                <ReviewStep
-                  steps={freeZoneSetupForm.steps}
-                  values={serviceCase.formData}
-                />
+                <RequestSummary serviceCase={serviceCase} />
               </Section>
             </>
           )}

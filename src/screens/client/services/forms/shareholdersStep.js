@@ -7,11 +7,13 @@ import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import { useFormContext } from '../../../../components/form/FormContext';
 import SelectField from '../../../../components/form/SelectField';
+import SwitchField from '../../../../components/form/SwitchField';
 import TextField from '../../../../components/form/TextField';
 import IconButton from '../../../../components/IconButton';
 import { colors } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { listCountryOptions } from '../../../../utils/countries';
+import { getErrorText } from '../../../../utils/errorText';
 
 export const EMPTY_SHAREHOLDER = { fullName: '', nationality: '', share: '' };
 
@@ -64,10 +66,14 @@ function ShareholderFields() {
                 kind="decimal"
                 label={t('setup.shareholders.share')}
                 suffix="%"
-                isInvalid={Boolean(errors.shareholders)}
+                isInvalid={errors.shareholders === 'shares_must_total_100'}
                 style={styles.share}
               />
             </View>
+            <SwitchField
+              name={`${path}.isResident`}
+              label={t('setup.shareholders.isResident')}
+            />
           </Card>
         );
       })}
@@ -86,17 +92,41 @@ function ShareholderFields() {
   );
 }
 
+function ShareholderSummary({ values }) {
+  const { t, i18n } = useTranslation();
+  const countryOptions = useMemo(
+    () => listCountryOptions(i18n.language),
+    [i18n.language],
+  );
+  return values.shareholders.map(
+    ({ fullName, nationality, share, isResident }, index) => (
+      <AppText key={index}>
+        {[
+          fullName,
+          countryOptions.find(option => option.value === nationality)?.label,
+          isResident && t('setup.shareholders.isResident'),
+          `${share}%`,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+    ),
+  );
+}
+
 export const shareholdersStep = {
   textKey: 'setup.shareholders',
   fieldNames: ['shareholders'],
   Fields: ShareholderFields,
-  summarize: (_t, values) =>
-    values.shareholders.map(({ fullName, share }) => `${fullName} · ${share}%`),
-  getErrorText: (t, { errors, values }) =>
-    errors.shareholders &&
-    t('setup.shareholders.wrongTotal', {
-      total: sumShares(values.shareholders),
-    }),
+  Summary: ShareholderSummary,
+  getErrorText(t, { errors, values }) {
+    if (errors.shareholders === 'shares_must_total_100') {
+      return t('setup.shareholders.wrongTotal', {
+        total: sumShares(values.shareholders),
+      });
+    }
+    return errors.shareholders && getErrorText(t, errors.shareholders);
+  },
 };
 
 const styles = StyleSheet.create({
