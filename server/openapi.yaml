@@ -148,9 +148,37 @@ paths:
   # Ledger
   /companies/{companyId}/transactions:
     $ref: 'openapi/ledger.yaml#/paths/transactions'
+  /companies/{companyId}/transactions/{transactionId}:
+    $ref: 'openapi/ledger.yaml#/paths/transaction'
+  /companies/{companyId}/transactions/{transactionId}/receipt:
+    $ref: 'openapi/ledger.yaml#/paths/receipt'
 
   # Reports
   /companies/{companyId}/reports/profit-and-loss:
     $ref: 'openapi/reports.yaml#/paths/profitAndLoss'
   /companies/{companyId}/reports/balance-sheet:
     $ref: 'openapi/reports.yaml#/paths/balanceSheet'
+  /companies/{companyId}/reports/entries:
+    $ref: 'openapi/reports.yaml#/paths/entries'
+  /companies/{companyId}/reports/cash-flow:
+    $ref: 'openapi/cash.yaml#/paths/cashFlow'
+  /companies/{companyId}/reports/cash-position:
+    $ref: 'openapi/cash.yaml#/paths/cashPosition'
+  /companies/{companyId}/reports/invoice-aging:
+    $ref: 'openapi/aging.yaml#/paths/invoiceAging'
+  /companies/{companyId}/reports/unpaid-invoices:
+    $ref: 'openapi/aging.yaml#/paths/unpaidInvoices'
+
+  # Exports
+  /companies/{companyId}/exports/transactions:
+    $ref: 'openapi/exports.yaml#/paths/transactions'
+  /companies/{companyId}/exports/invoices:
+    $ref: 'openapi/exports.yaml#/paths/invoices'
+  /companies/{companyId}/exports/unpaid-invoices:
+    $ref: 'openapi/exports.yaml#/paths/unpaidInvoices'
+  /companies/{companyId}/exports/profit-and-loss:
+    $ref: 'openapi/exports.yaml#/paths/profitAndLoss'
+  /companies/{companyId}/exports/balance-sheet:
+    $ref: 'openapi/exports.yaml#/paths/balanceSheet'
+  /companies/{companyId}/exports/cash-flow:
+    $ref: 'openapi/exports.yaml#/paths/cashFlow'

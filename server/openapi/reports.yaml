@@ -103,7 +103,82 @@ paths:
                 totalLiabilities: '0.00'
                 totalEquity: '600.00'
         default: { $ref: 'common.yaml#/responses/Error' }
+  entries:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+    get:
+      operationId: listAccountEntries
+      parameters:
+        - $ref: '#/parameters/account'
+        - $ref: '#/parameters/side'
+        - $ref: 'ledger.yaml#/parameters/startDate'
+        - $ref: '#/parameters/endDate'
+        - $ref: 'common.yaml#/parameters/limit'
+        - $ref: 'common.yaml#/parameters/cursor'
+      responses:
+        '200':
+          description: A page of the entries behind a report row, latest first. All pages add up to `total`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [total, items, nextCursor]
+                properties:
+                  total: { $ref: 'common.yaml#/schemas/Amount' }
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: 'ledger.yaml#/schemas/Entry' },
+                    }
+                  nextCursor: { $ref: 'common.yaml#/schemas/Cursor' }
+              example:
+                total: '-400.00'
+                nextCursor: null
+                items:
+                  - {
+                      id: '1',
+                      date: '2027-01-11',
+                      account: rent,
+                      treatment: none,
+                      amount: '-400.00',
+                      source: manual,
+                      isReversal: false,
+                      direction: expense,
+                      category: rent,
+                      description: Studio rent,
+                    }
+        default: { $ref: 'common.yaml#/responses/Error' }
 parameters:
+  account:
+    name: account
+    in: query
+    required: true
+    example: rent
+    schema:
+      type: string
+      enum:
+        [
+          revenue,
+          cost_of_sales,
+          salaries,
+          rent,
+          other_expense,
+          asset,
+          liability,
+          equity,
+          cash,
+          receivables,
+          customer_credit,
+          vat,
+          corporate_tax,
+          net_profit,
+          retained_profit,
+        ]
+  side:
+    name: side
+    in: query
+    description: The side whose amounts are positive.
+    schema: { type: string, enum: [debit, credit], default: debit }
   startDate:
     {
       name: startDate,

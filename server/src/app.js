@@ -8,6 +8,7 @@ import { createCompanyGuard } from './companies/guards.js';
 import { createCompaniesRouter } from './companies/routes.js';
 import { createCustomersRouter } from './customers/routes.js';
 import { createDocumentsRouter } from './documents/routes.js';
+import { createExportsRouter } from './exports/routes.js';
 import { createContractValidator, parseJsonBody } from './http/contract.js';
 import { handleError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
@@ -65,6 +66,7 @@ export function createApp(dependencies) {
 
   app.use(createLedgerRouter(dependencies));
   app.use(createReportsRouter(dependencies));
+  app.use(createExportsRouter(dependencies));
 
   app.use(handleError);
   return app;

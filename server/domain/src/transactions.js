@@ -102,3 +102,10 @@ export const transactionSchema = amountsSchema.shape({
   description: createTextField(),
   counterparty: createTextField(),
 });
+
+/** The ledger and the cash flow report list tax payments and refunds under a category of their own. */
+export const LEDGER_CATEGORIES = [...TRANSACTION_CATEGORIES, 'tax'];
+
+export function getLedgerCategory({ source, category }) {
+  return source === 'tax_payment' ? 'tax' : category;
+}

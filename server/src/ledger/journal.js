@@ -48,9 +48,8 @@ export async function postJournalEntry(
   );
 }
 
-/** Reverses a transaction's current journal entry, with that entry's date. */
-export async function reverseTransactionEntry(client, transactionId) {
-  const { id, ...entry } = await queryRow(
+async function getCurrentEntry(client, transactionId) {
+  const entry = await queryRow(
     client,
     sql`
     SELECT id, company_id, date, source, transaction_id, invoice_id
@@ -59,8 +58,30 @@ export async function reverseTransactionEntry(client, transactionId) {
   );
   const lines = await queryRows(
     client,
-    sql`SELECT account, treatment, amount FROM journal_lines WHERE entry_id = ${id}`,
+    sql`SELECT account, treatment, amount FROM journal_lines WHERE entry_id = ${entry.id}`,
   );
+  return { ...entry, lines };
+}
+
+function serializeLines(lines) {
+  return lines
+    .filter(line => !isZeroAmount(line.amount))
+    .map(
+      ({ account, treatment, amount }) => `${account}:${treatment}:${amount}`,
+    )
+    .sort()
+    .join();
+}
+
+/** True when a transaction's current journal entry consists of exactly `lines`. */
+export async function isPostedAs(client, transactionId, lines) {
+  const entry = await getCurrentEntry(client, transactionId);
+  return serializeLines(entry.lines) === serializeLines(lines);
+}
+
+/** Reverses a transaction's current journal entry, with that entry's date. */
+export async function reverseTransactionEntry(client, transactionId) {
+  const { id, lines, ...entry } = await getCurrentEntry(client, transactionId);
   await postJournalEntry(client, {
     ...entry,
     reversedEntryId: id,

@@ -1,5 +1,8 @@
 import { isValidDate } from '@marsa/domain/dates';
+import { parseDecimal } from '@marsa/domain/input';
 import {
+  buildAssignments,
+  buildSearchPattern,
   buildValues,
   empty,
   queryRow,
@@ -10,7 +13,7 @@ import { buildPage, isIntegerKey, parseCursor } from '../http/pagination.js';
 
 const TRANSACTION_COLUMNS = sql`
   id, company_id, source, date, direction, category, amount, vat_amount, tax_treatment,
-  description, counterparty, attachment_key, invoice_id, version`;
+  description, counterparty, attachment_key, receipt, invoice_id, version`;
 
 export function findTransaction(
   database,
@@ -26,10 +29,16 @@ export function findTransaction(
   );
 }
 
+/** Matches the description and the counterparty, and the exact amount when `search` is a number. */
+function buildSearchCondition(search) {
+  const { value: amount } = parseDecimal(search);
+  return sql`(search_text ILIKE ${buildSearchPattern(search)} ${amount ? sql`OR amount = ${amount}` : empty})`;
+}
+
 export async function listTransactions(
   database,
   companyId,
-  { startDate, endDate, limit, cursor },
+  { startDate, endDate, direction, category, search, limit, cursor },
 ) {
   const sortKey = parseCursor(cursor, [isValidDate, isIntegerKey]);
   const rows = await queryRows(
@@ -40,6 +49,9 @@ export async function listTransactions(
     WHERE company_id = ${companyId} AND NOT is_deleted
       ${startDate ? sql`AND date >= ${startDate}` : empty}
       ${endDate ? sql`AND date <= ${endDate}` : empty}
+      ${direction ? sql`AND direction = ${direction}` : empty}
+      ${category ? sql`AND ledger_category = ${category}` : empty}
+      ${search ? sql`AND ${buildSearchCondition(search)}` : empty}
       ${sortKey ? sql`AND (date, position) < (${sortKey[0]}, ${sortKey[1]})` : empty}
     ORDER BY date DESC, position DESC
     LIMIT ${limit + 1}`,
@@ -51,5 +63,23 @@ export function insertTransaction(client, transaction) {
   return queryRow(
     client,
     sql`INSERT INTO transactions ${buildValues(transaction)} RETURNING ${TRANSACTION_COLUMNS}`,
+  );
+}
+
+export function updateTransaction(client, transactionId, changes) {
+  return queryRow(
+    client,
+    sql`
+    UPDATE transactions SET ${buildAssignments(changes)}, version = version + 1
+    WHERE id = ${transactionId}
+    RETURNING ${TRANSACTION_COLUMNS}`,
+  );
+}
+
+/** Leaves `version` unchanged: a phone's queued edits expect one increment per edit. */
+export function updateReceipt(client, transactionId, changes) {
+  return queryRow(
+    client,
+    sql`UPDATE transactions SET ${buildAssignments(changes)} WHERE id = ${transactionId} RETURNING ${TRANSACTION_COLUMNS}`,
   );
 }

@@ -1,21 +1,11 @@
 import { listMonthStarts } from '@marsa/domain/dates';
-import {
-  getMaxAmount,
-  negateAmount,
-  subtractAmounts,
-  sumAmounts,
-} from '@marsa/domain/money';
+import { getMaxAmount, subtractAmounts } from '@marsa/domain/money';
+import { periodSchema } from '@marsa/domain/periods';
 import { COST_CATEGORIES } from '@marsa/domain/transactions';
-import { createRuleError } from '../http/errors.js';
+import { requireValidInput } from '../http/contract.js';
 import { ACCOUNTS } from '../ledger/accounts.js';
 import { listAccountTotals, listMonthlyMovements } from '../ledger/balances.js';
-
-const sumDebits = (rows, accounts) =>
-  sumAmounts(
-    rows.filter(row => accounts.includes(row.account)).map(row => row.amount),
-  );
-const sumCredits = (rows, accounts) => negateAmount(sumDebits(rows, accounts));
-const sumRows = rows => sumAmounts(rows.map(row => row.amount));
+import { ACCOUNT_GROUPS, sumCredits, sumDebits, sumRows } from './sums.js';
 
 function summarizeProfit(movements) {
   const revenue = sumCredits(movements, [ACCOUNTS.revenue]);
@@ -27,18 +17,8 @@ function summarizeProfit(movements) {
   };
 }
 
-export async function getProfitAndLoss(
-  { pool },
-  companyId,
-  { startDate, endDate },
-) {
-  if (endDate < startDate) {
-    throw createRuleError(
-      'end_before_start',
-      `endDate ${endDate} is before startDate ${startDate}`,
-      'endDate',
-    );
-  }
+export async function getProfitAndLoss({ pool }, companyId, query) {
+  const { startDate, endDate } = requireValidInput(periodSchema, query);
   const movements = await listMonthlyMovements(pool, companyId, {
     startDate,
     endDate,
@@ -73,11 +53,7 @@ export async function getBalanceSheet({ pool }, companyId, asOfDate) {
   });
   // VAT is an asset while the FTA owes a refund, and a liability otherwise.
   const keepPositive = row => ({ ...row, amount: getMaxAmount(row.amount, 0) });
-  const retainedProfit = sumCredits(totals, [
-    ACCOUNTS.revenue,
-    ...COST_CATEGORIES,
-    ACCOUNTS.corporateTax,
-  ]);
+  const retainedProfit = sumCredits(totals, ACCOUNT_GROUPS.retained_profit);
 
   const assets = [
     ...[ACCOUNTS.cash, ACCOUNTS.receivables, 'asset'].map(buildDebitRow),

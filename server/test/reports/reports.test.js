@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getPresetPeriods } from '@marsa/domain/periods';
 import {
   createTransaction,
   getAccountBalances,
@@ -81,4 +82,31 @@ test('rejects VAT on a sale of an unregistered company', async () => {
   assert.deepEqual(response.body.fields, {
     vatAmount: 'vat_charged_unregistered',
   });
+});
+
+test('ends a financial year on 31 May', async () => {
+  const owner = await server.createOwner({ financialYearEnd: '2027-05-31' });
+  const sale = { direction: 'income', category: 'revenue' };
+  await createTransaction(owner, {
+    ...sale,
+    date: '2027-05-31',
+    amount: '700',
+  });
+  await createTransaction(owner, {
+    ...sale,
+    date: '2027-06-01',
+    amount: '900',
+  });
+  const { lastYear } = getPresetPeriods(
+    owner.company.financialYearEnd,
+    '2027-06-01',
+  );
+
+  const report = await getProfitAndLoss(
+    owner,
+    lastYear.startDate,
+    lastYear.endDate,
+  );
+
+  assert.equal(report.revenue, '700.00');
 });

@@ -37,3 +37,15 @@ export async function getAccountBalances(owner, asOfDate) {
   );
   return Object.fromEntries(rows.map(row => [row.account, row.amount]));
 }
+
+export const putTransaction = (owner, transaction, changes) =>
+  owner.put(`/transactions/${transaction.id}`, { ...transaction, ...changes });
+
+export const deleteTransaction = (owner, transaction) =>
+  owner.delete(`/transactions/${transaction.id}`);
+
+export const getCashFlow = (owner, startDate, endDate) =>
+  readBody(owner.get('/reports/cash-flow').query({ startDate, endDate }));
+
+export const listEntries = (owner, query) =>
+  readBody(owner.get('/reports/entries').query(query));

@@ -7,6 +7,7 @@ import {
   createPayment,
   ensureInvoiceSent,
 } from './invoices.js';
+import { createTransaction } from './ledger.js';
 
 /**
  * One factory per path parameter of openapi.yaml: `({ server, owner, advisor, ids }) => id` of a
@@ -28,4 +29,6 @@ export const recordFactories = {
   paymentId: async ({ owner, ids }) =>
     (await createPayment(owner, await ensureInvoiceSent(owner, ids.invoiceId)))
       .id,
+
+  transactionId: async ({ owner }) => (await createTransaction(owner)).id,
 };

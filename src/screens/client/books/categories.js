@@ -1,3 +1,5 @@
+import { getLedgerCategory } from '@marsa/domain/transactions';
+
 export const CATEGORY_ICONS = {
   revenue: 'cash-plus',
   cost_of_sales: 'package-variant-closed',
@@ -7,6 +9,7 @@ export const CATEGORY_ICONS = {
   asset: 'laptop',
   liability: 'bank-outline',
   equity: 'hand-coin-outline',
+  tax: 'percent-outline',
 };
 
 /** The categories of each direction, the usual ones first. */
@@ -32,3 +35,12 @@ export const CATEGORIES_BY_DIRECTION = {
     'salaries',
   ],
 };
+
+export function getCategoryIcon(transaction) {
+  return CATEGORY_ICONS[getLedgerCategory(transaction)];
+}
+
+export function getCategoryTitle(t, transaction) {
+  const category = getLedgerCategory(transaction);
+  return t(`books.categories.${transaction.direction}.${category}.title`);
+}

@@ -1,0 +1,43 @@
+import { Router } from 'express';
+import { getTranslator } from '../i18n/index.js';
+import { sendCsv } from './csv.js';
+import {
+  generateInvoiceRows,
+  generateTransactionRows,
+  generateUnpaidInvoiceRows,
+} from './lists.js';
+import {
+  listBalanceSheetRows,
+  listCashFlowRows,
+  listProfitAndLossRows,
+} from './reports.js';
+
+const ROW_SOURCES = {
+  transactions: generateTransactionRows,
+  invoices: generateInvoiceRows,
+  'unpaid-invoices': generateUnpaidInvoiceRows,
+  'profit-and-loss': listProfitAndLossRows,
+  'balance-sheet': listBalanceSheetRows,
+  'cash-flow': listCashFlowRows,
+};
+
+export function createExportsRouter(dependencies) {
+  const router = Router();
+
+  for (const [name, getRows] of Object.entries(ROW_SOURCES)) {
+    router.get(
+      `/companies/:companyId/exports/${name}`,
+      async ({ company, user, query }, response) => {
+        const t = getTranslator(user.language);
+        const rows = await getRows(dependencies, {
+          t,
+          companyId: company.id,
+          query,
+        });
+        await sendCsv(response, `${name}.csv`, rows);
+      },
+    );
+  }
+
+  return router;
+}
