@@ -182,3 +182,27 @@ paths:
     $ref: 'openapi/exports.yaml#/paths/balanceSheet'
   /companies/{companyId}/exports/cash-flow:
     $ref: 'openapi/exports.yaml#/paths/cashFlow'
+
+  # Tax
+  /companies/{companyId}/vat-threshold:
+    $ref: 'openapi/tax.yaml#/paths/vatThreshold'
+  /companies/{companyId}/tax-periods:
+    $ref: 'openapi/tax.yaml#/paths/periods'
+  /companies/{companyId}/tax-periods/{taxPeriodId}/summary:
+    $ref: 'openapi/tax.yaml#/paths/summary'
+  /companies/{companyId}/tax-periods/{taxPeriodId}/entries:
+    $ref: 'openapi/tax.yaml#/paths/entries'
+  /companies/{companyId}/tax-periods/{taxPeriodId}/inputs:
+    $ref: 'openapi/tax.yaml#/paths/inputs'
+  /companies/{companyId}/tax-periods/{taxPeriodId}/filed-elsewhere:
+    $ref: 'openapi/tax.yaml#/paths/filedElsewhere'
+  /companies/{companyId}/tax-periods/{taxPeriodId}/disclosures:
+    $ref: 'openapi/tax.yaml#/paths/disclosures'
+  /companies/{companyId}/tax-periods/{taxPeriodId}/payments:
+    $ref: 'openapi/tax.yaml#/paths/payments'
+  /companies/{companyId}/tax-periods/{taxPeriodId}/payments/{taxPaymentId}:
+    $ref: 'openapi/tax.yaml#/paths/payment'
+
+  # Deadlines
+  /companies/{companyId}/deadlines:
+    $ref: 'openapi/deadlines.yaml#/paths/deadlines'

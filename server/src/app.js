@@ -9,6 +9,7 @@ import { createCompaniesRouter } from './companies/routes.js';
 import { createCustomersRouter } from './customers/routes.js';
 import { createDocumentsRouter } from './documents/routes.js';
 import { createExportsRouter } from './exports/routes.js';
+import { createDeadlinesRouter } from './deadlines/routes.js';
 import { createContractValidator, parseJsonBody } from './http/contract.js';
 import { handleError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
@@ -21,6 +22,7 @@ import { createMessagesRouter } from './messages/routes.js';
 import { createNotificationsRouter } from './notifications/routes.js';
 import { createPeopleRouter } from './people/routes.js';
 import { createReportsRouter } from './reports/routes.js';
+import { createTaxRouter } from './tax/routes.js';
 
 /** @param dependencies The result of createDependencies. */
 export function createApp(dependencies) {
@@ -67,6 +69,9 @@ export function createApp(dependencies) {
   app.use(createLedgerRouter(dependencies));
   app.use(createReportsRouter(dependencies));
   app.use(createExportsRouter(dependencies));
+
+  app.use(createTaxRouter(dependencies));
+  app.use(createDeadlinesRouter(dependencies));
 
   app.use(handleError);
   return app;

@@ -8,6 +8,7 @@ import {
   ensureInvoiceSent,
 } from './invoices.js';
 import { createTransaction } from './ledger.js';
+import { createTaxPayment, listTaxPeriods } from './tax.js';
 
 /**
  * One factory per path parameter of openapi.yaml: `({ server, owner, advisor, ids }) => id` of a
@@ -31,4 +32,7 @@ export const recordFactories = {
       .id,
 
   transactionId: async ({ owner }) => (await createTransaction(owner)).id,
+
+  taxPeriodId: async ({ owner }) => (await listTaxPeriods(owner, 'vat'))[0].id,
+  taxPaymentId: async ({ owner }) => (await createTaxPayment(owner)).id,
 };

@@ -1,0 +1,126 @@
+import { addDays, getMonthStart } from '@marsa/domain/dates';
+import { negateAmount } from '@marsa/domain/money';
+import {
+  isNilVatTotals,
+  requiresDisclosure,
+  subtractVatTotals,
+  sumVatTotals,
+} from '@marsa/domain/vatReturn';
+import { ACCOUNTS, TREATMENTS } from '../ledger/accounts.js';
+import { listAccountTotals, listMonthlyMovements } from '../ledger/balances.js';
+import { listCoverageBySource } from './coverageQueries.js';
+
+/**
+ * A segment is `{ sourcePeriodId, lineIds, totals }`: the journal lines dated in one period whose
+ * ids are in a multirange. A return is its own period's segment plus the late segments of earlier ones.
+ */
+const ALL_LINE_IDS = '{(,)}';
+
+/** VAT that was charged or claimed before the first period still has to be reported, so the first return takes it. */
+export const PRE_REGISTRATION_TREATMENTS = [
+  TREATMENTS.standardSale,
+  TREATMENTS.standardPurchase,
+];
+
+function toVatTotals({ account, treatment, amount }) {
+  const isVatLine = account === ACCOUNTS.vat;
+  const credit = negateAmount(amount);
+  switch (treatment) {
+    case TREATMENTS.standardSale:
+      return isVatLine
+        ? { standardSalesVat: credit }
+        : { standardSalesNet: credit };
+    case TREATMENTS.zeroRated:
+      return { zeroRatedNet: credit };
+    case TREATMENTS.exempt:
+      return { exemptNet: credit };
+    case TREATMENTS.reverseCharge:
+      return { reverseChargeNet: amount };
+    case TREATMENTS.reverseChargeOutput:
+      return { reverseChargeVat: credit };
+    case TREATMENTS.standardPurchase:
+      return isVatLine ? { purchasesVat: amount } : { purchasesNet: amount };
+    default:
+      return null;
+  }
+}
+
+export const filterMovements = (movements, { start, end }) =>
+  movements.filter(
+    ({ month }) => month >= getMonthStart(start) && month <= end,
+  );
+
+async function listVatMovements(database, companyId, periods) {
+  const [{ start }] = periods;
+  const movements = await listMonthlyMovements(database, companyId, {
+    startDate: start,
+    endDate: periods.at(-1).end,
+  });
+  const earlierTotals = await listAccountTotals(database, companyId, {
+    endDate: addDays(start, -1),
+  });
+  return [
+    ...movements,
+    ...earlierTotals
+      .filter(({ treatment }) =>
+        PRE_REGISTRATION_TREATMENTS.includes(treatment),
+      )
+      .map(row => ({ ...row, month: getMonthStart(start) })),
+  ];
+}
+
+/**
+ * Returns each VAT period's unreported segment: the period's balances less what returns and disclosures hold.
+ * @param {string} [ignoredReturnId] A period whose stored return counts as unreported.
+ */
+export async function listUnreportedSegments(
+  { database, company, periods },
+  ignoredReturnId,
+) {
+  const movements = await listVatMovements(database, company.id, periods);
+  const coverageRows = await listCoverageBySource(
+    database,
+    company.id,
+    ignoredReturnId,
+  );
+  return periods.map(period => {
+    const coverage = coverageRows.find(row => row.sourcePeriodId === period.id);
+    const periodMovements = filterMovements(movements, period);
+    const totals = subtractVatTotals(
+      sumVatTotals(periodMovements.map(toVatTotals).filter(Boolean)),
+      sumVatTotals(coverage?.reportedTotals ?? []),
+    );
+    return {
+      sourcePeriodId: period.id,
+      lineIds: coverage?.unreportedLineIds ?? ALL_LINE_IDS,
+      totals,
+      period,
+      movements: periodMovements,
+      disclosedTotals: sumVatTotals(coverage?.disclosedTotals ?? []),
+      requiresDisclosure:
+        period.status !== 'open' && requiresDisclosure(totals),
+    };
+  });
+}
+
+/** Selects what a return of `period` would report now: its own segment first, then the late ones for which it is the next return. */
+export function selectReturnSegments(unreportedSegments, period) {
+  const index = unreportedSegments.findIndex(
+    segment => segment.sourcePeriodId === period.id,
+  );
+  const earlierSegments = period.isHistorical
+    ? []
+    : unreportedSegments.slice(0, index);
+  const previousOpenIndex = earlierSegments.findLastIndex(
+    segment => segment.period.status === 'open' && !segment.period.isHistorical,
+  );
+  const lateSegments = earlierSegments
+    .slice(previousOpenIndex + 1)
+    .filter(
+      segment =>
+        segment.period.status !== 'open' &&
+        !segment.requiresDisclosure &&
+        !isNilVatTotals(segment.totals),
+    );
+  return [unreportedSegments[index], ...lateSegments];
+}

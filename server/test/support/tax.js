@@ -1,0 +1,48 @@
+import { readBody } from '../../dev/actors.js';
+import { createTransaction } from './ledger.js';
+
+export async function listTaxPeriods(owner, taxType) {
+  const { items } = await readBody(owner.get('/tax-periods'));
+  return items.filter(period => period.taxType === taxType);
+}
+
+export const getTaxSummary = (owner, period) =>
+  readBody(owner.get(`/tax-periods/${period.id}/summary`));
+
+export async function listTaxEntries(owner, period, group) {
+  return (
+    await readBody(
+      owner
+        .get(`/tax-periods/${period.id}/entries`)
+        .query({ group, limit: 100 }),
+    )
+  ).items;
+}
+
+export const markFiledElsewhere = (owner, period) =>
+  readBody(owner.put(`/tax-periods/${period.id}/filed-elsewhere`));
+
+export const postTaxPayment = (owner, period, fields) =>
+  owner.post(`/tax-periods/${period.id}/payments`, {
+    date: '2027-06-01',
+    ...fields,
+  });
+
+/** Records a sale of `net` dirhams plus 5%. `net` is a multiple of 20. */
+export function createSale(owner, date, net) {
+  return createTransaction(owner, {
+    date,
+    direction: 'income',
+    category: 'revenue',
+    amount: String(net + net / 20),
+    vatAmount: String(net / 20),
+  });
+}
+
+export async function createTaxPayment(owner) {
+  await createSale(owner, '2027-02-01', 1000);
+  const [period] = await listTaxPeriods(owner, 'vat');
+  await markFiledElsewhere(owner, period);
+  return (await readBody(postTaxPayment(owner, period, { amount: '50' })))
+    .payments[0];
+}
