@@ -5,11 +5,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import AppToast from './src/components/AppToast';
+import ErrorBoundary from './src/components/ErrorBoundary';
 import SplashScreen from './src/components/SplashScreen';
 import AppNavigator from './src/navigation/AppNavigator';
 import { PlatformContext } from './src/platform/PlatformContext';
 import { createServices } from './src/session/createServices';
 import { ApiClientContext } from './src/session/contexts';
+import SessionEffects from './src/session/SessionEffects';
 
 /** @param {{ platform: import('./src/platform/PlatformContext').Platform }} props */
 export default function App({ platform }) {
@@ -30,7 +32,10 @@ export default function App({ platform }) {
             <GestureHandlerRootView>
               <SafeAreaProvider initialMetrics={platform.safeAreaMetrics}>
                 <StatusBar barStyle="dark-content" />
-                <AppNavigator />
+                <SessionEffects />
+                <ErrorBoundary onError={platform.crashReporter.reportError}>
+                  <AppNavigator />
+                </ErrorBoundary>
                 <AppToast />
               </SafeAreaProvider>
             </GestureHandlerRootView>

@@ -52,6 +52,7 @@ export function createTestPlatform(overrides) {
     storage: createMemoryStorage(),
     connectivity: createConnectivity(),
     applyLayoutDirection: jest.fn(),
+    crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     files: createTestFiles(),
     shareText: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),

@@ -42,6 +42,7 @@ export const browserPlatform = {
       location.reload();
     }
   },
+  crashReporter: { reportError: console.error, setUserId() {} },
   files: browserFiles,
   shareText: async text => console.info('Shared text:', text),
   openSettings: async () => console.info('Opened the system settings'),

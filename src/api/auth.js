@@ -11,3 +11,6 @@ export const revokeSession = client => client.post('/auth/sign-out');
 
 /** @returns {Promise<User>} */
 export const updateProfile = (client, body) => client.patch('/me', { body });
+
+export const closeAccount = (client, body) =>
+  client.post('/me/close', { body });

@@ -1,5 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import Button from '../components/Button';
@@ -10,33 +12,37 @@ import { colors } from '../styles/colors';
 const toInstant = date => (date ? new Date(`${date}T12:00:00Z`) : undefined);
 const toCalendarDate = instant => instant.toISOString().slice(0, 10);
 
-export default function NativeDatePicker({
-  title,
-  value,
-  minDate,
-  maxDate,
-  onSelect,
-  onClose,
-}) {
+const getPickerOptions = ({ value, minDate, maxDate }) => ({
+  mode: 'date',
+  timeZoneName: 'UTC',
+  value: toInstant(value),
+  minimumDate: toInstant(minDate),
+  maximumDate: toInstant(maxDate),
+});
+
+/** Opens the dialog once. The library's component reopens it, losing the selection, whenever a callback changes. */
+function AndroidDatePicker(props) {
+  const propsRef = useRef(props);
+  useEffect(() => {
+    propsRef.current = props;
+  });
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getPickerOptions(propsRef.current),
+      onValueChange: (_event, instant) =>
+        propsRef.current.onSelect(toCalendarDate(instant)),
+      onDismiss: () => propsRef.current.onClose(),
+    });
+    return () => {
+      DateTimePickerAndroid.dismiss('date');
+    };
+  }, []);
+  return null;
+}
+
+function IosDatePicker({ title, value, minDate, maxDate, onSelect, onClose }) {
   const { t, i18n } = useTranslation();
   const [selectedDate, setSelectedDate] = useState(value);
-  const pickerProps = {
-    mode: 'date',
-    timeZoneName: 'UTC',
-    value: toInstant(selectedDate),
-    minimumDate: toInstant(minDate),
-    maximumDate: toInstant(maxDate),
-  };
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(_event, instant) => onSelect(toCalendarDate(instant))}
-        onDismiss={onClose}
-      />
-    );
-  }
   return (
     <BottomSheet
       isOpen
@@ -50,7 +56,7 @@ export default function NativeDatePicker({
       }
     >
       <DateTimePicker
-        {...pickerProps}
+        {...getPickerOptions({ value: selectedDate, minDate, maxDate })}
         display="inline"
         themeVariant="light"
         locale={i18n.language}
@@ -60,5 +66,13 @@ export default function NativeDatePicker({
         }
       />
     </BottomSheet>
+  );
+}
+
+export default function NativeDatePicker(props) {
+  return Platform.OS === 'android' ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
   );
 }

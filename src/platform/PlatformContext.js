@@ -30,6 +30,7 @@ import { createContext, useContext } from 'react';
  * @property {(isRtl: boolean) => void} applyLayoutDirection Restarts the app when the direction changes.
  * @property {import('react').ComponentType<{ title: string, value: string, minDate?: string, maxDate?: string,
  *   onSelect(date: string): void, onClose(): void }>} DatePicker Open while mounted.
+ * @property {{ reportError(error: unknown): void, setUserId(id: string | null): void }} crashReporter
  * @property {Files} files
  * @property {(text: string) => Promise<unknown>} shareText
  * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.

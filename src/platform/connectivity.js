@@ -4,6 +4,8 @@ export function createConnectivity(apiUrl) {
   // The default reachability address belongs to a third party.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
+    // Android would otherwise report the system's own check and ignore this address.
+    useNativeReachability: false,
     reachabilityMethod: 'GET',
     reachabilityTest: async response => response.ok,
   });

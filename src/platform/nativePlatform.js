@@ -3,20 +3,27 @@ import { Linking, Share } from 'react-native';
 import Config from 'react-native-config';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { createConnectivity } from './connectivity';
+import { createCrashReporter } from './crashReporter';
 import { files } from './files';
 import NativeDatePicker from './NativeDatePicker';
 import NativePdfView from './NativePdfView';
 import { applyLayoutDirection, getDeviceLanguage } from './locale';
 import { tokenStore } from './tokenStore';
 
+const apiUrl = Config.API_URL.replace(/\/$/, '');
+
 /** @type {import('./PlatformContext').Platform} */
 export const nativePlatform = {
-  apiUrl: Config.API_URL,
+  apiUrl,
+  crashReporter: createCrashReporter({
+    dsn: Config.SENTRY_DSN,
+    release: Config.SENTRY_RELEASE,
+  }),
   deviceLanguage: getDeviceLanguage(),
   safeAreaMetrics: initialWindowMetrics,
   tokenStore,
   storage: createAsyncStorage('marsa'),
-  connectivity: createConnectivity(Config.API_URL),
+  connectivity: createConnectivity(apiUrl),
   applyLayoutDirection,
   files,
   shareText: message => Share.share({ message }),

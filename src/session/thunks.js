@@ -63,7 +63,11 @@ export const endSession =
 
 export const saveUser =
   user =>
-  async (dispatch, _getState, { storage }) => {
+  async (dispatch, getState, { storage }) => {
+    // A response that arrives after signing out must not bring the user back.
+    if (getState().session.user?.id !== user.id) {
+      return;
+    }
     dispatch(userChanged(user));
     await writeJson(storage, USER_KEY, user);
   };

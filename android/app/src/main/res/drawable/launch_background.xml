@@ -1,0 +1,6 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/brand" />
+    <item
+        android:drawable="@drawable/sail_mark"
+        android:gravity="center" />
+</layer-list>
