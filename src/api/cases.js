@@ -19,3 +19,11 @@ export const createCase = (client, companyId, body) =>
 /** @returns {Promise<Case>} */
 export const startCompany = (client, body) =>
   client.post('/formations', { body });
+
+/** @returns {Promise<Case>} */
+export const changeCaseStage = (client, companyId, { caseId, ...body }) =>
+  client.post(`${ITEM_ROUTE}/stage`, { path: { companyId, caseId }, body });
+
+/** @returns {Promise<Case>} */
+export const setVisaStep = (client, companyId, { caseId, ...body }) =>
+  client.post(`${ITEM_ROUTE}/steps`, { path: { companyId, caseId }, body });

@@ -6,7 +6,13 @@ import AppInput from './AppInput';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-export default function SearchBar({ label, value, onChangeText, isOnSurface }) {
+export default function SearchBar({
+  label,
+  value,
+  onChangeText,
+  isOnSurface,
+  autoFocus,
+}) {
   const { t } = useTranslation();
   return (
     <View style={[styles.bar, isOnSurface && styles.onSurface]}>
@@ -16,6 +22,7 @@ export default function SearchBar({ label, value, onChangeText, isOnSurface }) {
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        autoFocus={autoFocus}
         maxLength={200}
         autoCorrect={false}
         returnKeyType="search"

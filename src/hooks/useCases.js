@@ -1,4 +1,10 @@
-import { createCase, getCase, listCases } from '../api/cases';
+import {
+  changeCaseStage,
+  createCase,
+  getCase,
+  listCases,
+  setVisaStep,
+} from '../api/cases';
 import {
   useCompanyList,
   useCompanyMutation,
@@ -12,4 +18,12 @@ export const useCases = filter => useCompanyList('cases', listCases, filter);
 export const useCase = caseId =>
   useCompanyQuery(['cases', 'detail'], getCase, caseId);
 
-export const useCreateCase = () => useCompanyMutation(createCase, getCaseKey);
+/** Wraps a request that responds with the changed case. */
+export const useCaseMutation = request =>
+  useCompanyMutation(request, getCaseKey);
+
+export const useCreateCase = () => useCaseMutation(createCase);
+
+export const useChangeCaseStage = () => useCaseMutation(changeCaseStage);
+
+export const useSetVisaStep = () => useCaseMutation(setVisaStep);

@@ -4,6 +4,10 @@ import activitiesAr from './ar/activities.json';
 import activitiesEn from './en/activities.json';
 import booksAr from './ar/books.json';
 import booksEn from './en/books.json';
+import advisorAr from './ar/advisor.json';
+import advisorEn from './en/advisor.json';
+import caseDocumentsAr from './ar/caseDocuments.json';
+import caseDocumentsEn from './en/caseDocuments.json';
 import casesAr from './ar/cases.json';
 import casesEn from './en/cases.json';
 import commonAr from './ar/common.json';
@@ -36,6 +40,8 @@ export const STRING_BUNDLES = [
   { en: accountEn, ar: accountAr },
   { en: activitiesEn, ar: activitiesAr },
   { en: booksEn, ar: booksAr },
+  { en: advisorEn, ar: advisorAr },
+  { en: caseDocumentsEn, ar: caseDocumentsAr },
   { en: casesEn, ar: casesAr },
   { en: commonEn, ar: commonAr },
   { en: companiesEn, ar: companiesAr },

@@ -6,12 +6,14 @@ import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import Skeleton from '../components/Skeleton';
 import { useCompanyProfile } from '../hooks/useCompanies';
+import { useIsOwner } from '../hooks/useSession';
 
 /** Renders its children once the active company is loaded, so that they can rely on useCompany. */
 export default function CompanyGate({ children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useCompanyProfile();
+  const isOwner = useIsOwner();
   if (profile.data) {
     return children;
   }
@@ -19,11 +21,13 @@ export default function CompanyGate({ children }) {
     <Screen
       title={t('common.brand')}
       trailing={
-        <Button
-          variant="link"
-          label={t('company.switch')}
-          onPress={() => navigation.navigate('CompanyPicker')}
-        />
+        isOwner && (
+          <Button
+            variant="link"
+            label={t('company.switch')}
+            onPress={() => navigation.navigate('CompanyPicker')}
+          />
+        )
       }
     >
       <ScrollContent>

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCompanyId } from '../hooks/useSession';
+import { useCompanyId, useIsOwner } from '../hooks/useSession';
+import { advisorScreens } from '../screens/advisor/screens';
 import { booksScreens } from '../screens/client/books/screens';
 import { companyScreens } from '../screens/client/companies/screens';
 import { customerScreens } from '../screens/client/customers/screens';
@@ -8,11 +9,14 @@ import { serviceScreens } from '../screens/client/services/screens';
 import { accountScreens } from '../screens/common/account/screens';
 import { caseScreens } from '../screens/common/cases/screens';
 import { fileScreens } from '../screens/common/files/screens';
+import AdvisorTabs from './AdvisorTabs';
 import AppStack from './AppStack';
 import ClientTabs from './ClientTabs';
 
 const SCREENS = {
   ClientTabs,
+  AdvisorTabs,
+  ...advisorScreens,
   ...accountScreens,
   ...fileScreens,
   ...companyScreens,
@@ -29,6 +33,8 @@ const SCREENS = {
 export default function SignedInStack() {
   const queryClient = useQueryClient();
   const companyId = useCompanyId();
+  const isOwner = useIsOwner();
+  const ownerRouteName = companyId ? 'ClientTabs' : 'CompanyPicker';
   // Screens stay mounted behind one another, so returning to one would not refetch it otherwise.
   const refetchStaleQueries = () =>
     queryClient.refetchQueries(
@@ -38,7 +44,7 @@ export default function SignedInStack() {
   return (
     <AppStack
       screens={SCREENS}
-      initialRouteName={companyId ? 'ClientTabs' : 'CompanyPicker'}
+      initialRouteName={isOwner ? ownerRouteName : 'AdvisorTabs'}
       onStateChange={refetchStaleQueries}
     />
   );

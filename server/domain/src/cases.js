@@ -91,3 +91,30 @@ export const documentReviewSchema = yup.object({
   ),
   note: createReasonField('status'),
 });
+
+/**
+ * Groups a case's events into `{ stage, state, events }` per milestone. `state` is "done",
+ * "current" or "upcoming". A rejection or cancellation ends the list, with its stage as its state.
+ */
+export function buildTimeline({ stage, events }) {
+  const currentIndex = getMilestoneIndex(stage);
+  const milestones = CASE_MILESTONES.map((milestone, index) => {
+    const milestoneEvents = events.filter(
+      event => getMilestoneIndex(event.stage) === index,
+    );
+    const reachedState =
+      index === currentIndex && stage !== 'completed' ? 'current' : 'done';
+    return {
+      stage: milestone,
+      state: milestoneEvents.length > 0 ? reachedState : 'upcoming',
+      events: milestoneEvents,
+    };
+  });
+  if (currentIndex >= 0) {
+    return milestones;
+  }
+  return [
+    ...milestones.filter(({ state }) => state === 'done'),
+    { stage, state: stage, events: events.slice(-1) },
+  ];
+}

@@ -2,6 +2,7 @@ import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import { useCompany } from '../../../hooks/useCompanies';
 import ComingUpSection from './ComingUpSection';
+import FormationSection from './FormationSection';
 import HomeHeader from './HomeHeader';
 import OpenCasesSection from './OpenCasesSection';
 import QuickActions from './QuickActions';
@@ -12,14 +13,16 @@ export default function HomeScreen() {
   return (
     <Screen header={<HomeHeader />}>
       <ScrollContent>
-        {isLicensed && (
+        {isLicensed ? (
           <>
             <UnpaidInvoicesCard />
             <QuickActions />
             <ComingUpSection />
+            <OpenCasesSection />
           </>
+        ) : (
+          <FormationSection />
         )}
-        <OpenCasesSection />
       </ScrollContent>
     </Screen>
   );

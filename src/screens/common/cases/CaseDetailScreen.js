@@ -1,3 +1,4 @@
+import { isCaseOpen } from '@marsa/domain/cases';
 import { useTranslation } from 'react-i18next';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
@@ -5,34 +6,67 @@ import ScrollContent from '../../../components/ScrollContent';
 import Section from '../../../components/Section';
 import Skeleton from '../../../components/Skeleton';
 import { useCase } from '../../../hooks/useCases';
-import { RequestSummary } from '../../client/services';
+import { useIsOwner } from '../../../hooks/useSession';
+import CompanyGate from '../../../navigation/CompanyGate';
+import RequestSummary from '../../client/services/RequestSummary';
+import CancelCaseButton from './CancelCaseButton';
 import CaseTimeline from './CaseTimeline';
+import ClientCard from './ClientCard';
+import DocumentsSection from './documents/DocumentsSection';
+import OutputFilesSection from './documents/OutputFilesSection';
+import ResultSection from './results/ResultSection';
+import StageActions from './StageActions';
 import StageBadge from './StageBadge';
+import { useCaseText } from './useCaseText';
+import VisaStepsSection from './VisaStepsSection';
+
+function CaseDetail({ serviceCase }) {
+  const { t } = useTranslation();
+  const isOwner = useIsOwner();
+  const { title, subject } = useCaseText(serviceCase);
+  const { number, type, stage } = serviceCase;
+  const footer = !isOwner && isCaseOpen(serviceCase) && (
+    <StageActions serviceCase={serviceCase} />
+  );
+  return (
+    <Screen
+      title={title}
+      subtitle={[subject, t('cases.number', { number })]
+        .filter(Boolean)
+        .join(' · ')}
+      trailing={<StageBadge stage={stage} />}
+      footer={footer}
+    >
+      <ScrollContent>
+        {!isOwner && <ClientCard />}
+        <CaseTimeline serviceCase={serviceCase} />
+        {serviceCase.result && <ResultSection serviceCase={serviceCase} />}
+        <OutputFilesSection serviceCase={serviceCase} />
+        <DocumentsSection serviceCase={serviceCase} />
+        {type === 'visa' && <VisaStepsSection serviceCase={serviceCase} />}
+        <Section title={t(isOwner ? 'cases.request' : 'advisor.request')}>
+          <RequestSummary serviceCase={serviceCase} />
+        </Section>
+        {isOwner && <CancelCaseButton serviceCase={serviceCase} />}
+      </ScrollContent>
+    </Screen>
+  );
+}
 
 export default function CaseDetailScreen({ route }) {
   const { t } = useTranslation();
   const query = useCase(route.params.caseId);
-  const headerProps = query.data && {
-    title: t(`services.types.${query.data.type}.title`),
-    subtitle: `${query.data.formData.tradeNames[0]} · C-${query.data.number}`,
-    trailing: <StageBadge stage={query.data.stage} />,
-  };
-  return (
-    <Screen title={t('cases.title')} {...headerProps}>
+  return query.data ? (
+    <CompanyGate>
+      <CaseDetail serviceCase={query.data} />
+    </CompanyGate>
+  ) : (
+    <Screen title={t('cases.title')}>
       <ScrollContent>
         <QueryView
           query={query}
           skeleton={<Skeleton blockHeight={180} rowCount={3} />}
-        >
-          {serviceCase => (
-            <>
-              <CaseTimeline serviceCase={serviceCase} />
-              <Section title={t('cases.request')}>
-                <RequestSummary serviceCase={serviceCase} />
-              </Section>
-            </>
-          )}
-        </QueryView>
+        />
       </ScrollContent>
     </Screen>
   );

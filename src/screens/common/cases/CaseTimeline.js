@@ -1,73 +1,64 @@
-import { CASE_MILESTONES, getMilestoneIndex } from '@marsa/domain/cases';
+import { buildTimeline, getCaseTurn } from '@marsa/domain/cases';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
 import { useFormat } from '../../../hooks/useFormat';
+import { useUser } from '../../../hooks/useSession';
 import { colors } from '../../../styles/colors';
-import { layout } from '../../../styles/layout';
-import { spacing } from '../../../styles/spacing';
+import { radius, spacing } from '../../../styles/spacing';
+import TimelineItem from './TimelineItem';
+import { useCaseText } from './useCaseText';
 
-const MARKERS = {
-  done: { name: 'check-circle', color: colors.success },
-  current: { name: 'record-circle', color: colors.primary },
-  upcoming: { name: 'circle-outline', color: colors.border },
-};
-
-function getMilestoneState(index, currentIndex) {
-  if (index === currentIndex) {
-    return 'current';
-  }
-  return index < currentIndex ? 'done' : 'upcoming';
+function EventNote({ event }) {
+  const { formatTimestampDate } = useFormat();
+  return (
+    <View style={styles.note}>
+      <AppText variant="caption">{event.note}</AppText>
+      <AppText variant="small" secondary>
+        {[event.authorName, formatTimestampDate(event.createdAt)]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+    </View>
+  );
 }
 
 export default function CaseTimeline({ serviceCase }) {
   const { t } = useTranslation();
   const { formatTimestampDate } = useFormat();
-  const currentIndex = getMilestoneIndex(serviceCase.stage);
+  const { nextStep } = useCaseText(serviceCase);
+  const isUserTurn = useUser().role === getCaseTurn(serviceCase);
+  const milestones = buildTimeline(serviceCase);
   return (
     <Card style={styles.card}>
-      {CASE_MILESTONES.map((stage, index) => {
-        const state = getMilestoneState(index, currentIndex);
-        const event = serviceCase.events.find(
-          candidate => candidate.stage === stage,
-        );
-        const isLast = index === CASE_MILESTONES.length - 1;
+      {milestones.map(({ stage, state, events }, index) => {
+        const isCurrent = state === 'current';
+        const stageName = t(`cases.stages.${stage}`);
+        const date = events[0] && formatTimestampDate(events[0].createdAt);
         return (
-          <View key={stage} style={styles.milestone}>
-            <View style={styles.rail}>
-              <Icon {...MARKERS[state]} />
-              {!isLast && (
-                <View
-                  style={[
-                    styles.connector,
-                    state === 'done' && styles.doneConnector,
-                  ]}
-                />
-              )}
-            </View>
-            <View style={[layout.fill, !isLast && styles.spaced]}>
-              <View style={layout.spreadRow}>
-                <AppText
-                  weight={state === 'upcoming' ? 'regular' : 'bold'}
-                  secondary={state === 'upcoming'}
-                >
-                  {t(`cases.stages.${stage}`)}
-                </AppText>
-                {event && (
-                  <AppText variant="caption" secondary>
-                    {formatTimestampDate(event.createdAt)}
-                  </AppText>
-                )}
-              </View>
-              {state === 'current' && (
-                <AppText variant="caption" secondary>
-                  {t(`cases.nextSteps.${serviceCase.stage}`)}
-                </AppText>
-              )}
-            </View>
-          </View>
+          <TimelineItem
+            key={stage}
+            state={state}
+            title={
+              isCurrent && isUserTurn
+                ? t('cases.yourTurn', { stage: stageName })
+                : stageName
+            }
+            caption={isCurrent && index > 0 ? t('cases.since', { date }) : date}
+            isLast={index === milestones.length - 1}
+          >
+            {isCurrent && (
+              <AppText variant="caption" secondary>
+                {nextStep}
+              </AppText>
+            )}
+            {events
+              .filter(event => event.note)
+              .map((event, eventIndex) => (
+                <EventNote key={eventIndex} event={event} />
+              ))}
+          </TimelineItem>
         );
       })}
     </Card>
@@ -76,9 +67,10 @@ export default function CaseTimeline({ serviceCase }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
-  milestone: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center' },
-  connector: { flex: 1, width: 2, backgroundColor: colors.track },
-  doneConnector: { backgroundColor: colors.success },
-  spaced: { paddingBottom: spacing.md },
+  note: {
+    gap: 2,
+    padding: spacing.sm,
+    borderRadius: radius.badge,
+    backgroundColor: colors.background,
+  },
 });

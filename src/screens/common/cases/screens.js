@@ -1,3 +1,7 @@
 import CaseDetailScreen from './CaseDetailScreen';
+import CaseResultScreen from './results/CaseResultScreen';
 
-export const caseScreens = { CaseDetail: CaseDetailScreen };
+export const caseScreens = {
+  CaseDetail: CaseDetailScreen,
+  CaseResult: CaseResultScreen,
+};

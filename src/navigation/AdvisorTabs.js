@@ -1,0 +1,22 @@
+import QueueScreen from '../screens/advisor/queue/QueueScreen';
+import AccountScreen from '../screens/common/account/AccountScreen';
+import AppTabs from './AppTabs';
+
+const TABS = [
+  {
+    name: 'Queue',
+    labelKey: 'advisor.queue',
+    icon: 'inbox-full-outline',
+    component: QueueScreen,
+  },
+  {
+    name: 'AdvisorAccount',
+    labelKey: 'account.title',
+    icon: 'account-outline',
+    component: AccountScreen,
+  },
+];
+
+export default function AdvisorTabs() {
+  return <AppTabs tabs={TABS} />;
+}
