@@ -118,6 +118,12 @@ paths:
     $ref: 'openapi/customers.yaml#/paths/balance'
 
   # Invoice documents
+  /companies/{companyId}/logo:
+    $ref: 'openapi/invoiceDocuments.yaml#/paths/logo'
+  /companies/{companyId}/invoices/{invoiceId}/pdf:
+    $ref: 'openapi/invoiceDocuments.yaml#/paths/invoicePdf'
+  /companies/{companyId}/invoices/{invoiceId}/credit-notes/{creditNoteId}/pdf:
+    $ref: 'openapi/invoiceDocuments.yaml#/paths/creditNotePdf'
   /companies/{companyId}/invoices/{invoiceId}/emails:
     $ref: 'openapi/invoiceDocuments.yaml#/paths/emails'
 

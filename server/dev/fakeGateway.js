@@ -13,12 +13,14 @@ const renderCheckout = Handlebars.compile(`<!doctype html>
 </form>`);
 
 /**
- * A PaymentGateway whose checkout page has one "Pay" button. While `failsToCreateLinks` is true,
- * createLink rejects. POST /gateway/paid delivers any `{ linkId, amount, ref }` event.
+ * A PaymentGateway whose checkout page has one "Pay" button. POST /gateway/paid delivers any
+ * `{ linkId, amount, ref }` event. PUT /gateway/failures sets `failsToCreateLinks` and
+ * `failsToCreateCheckouts`, which make createLink and createCheckoutUrl reject.
  */
 export function createFakeGateway(publicUrl) {
   const gateway = {
     failsToCreateLinks: false,
+    failsToCreateCheckouts: false,
 
     async createLink() {
       if (gateway.failsToCreateLinks) {
@@ -30,6 +32,7 @@ export function createFakeGateway(publicUrl) {
     },
 
     async createCheckoutUrl(checkout) {
+ if (gateway.failsToCreateCheckouts) { throw new Error('createCheckoutUrl rejected because failsToCreateCheckouts is true'); }
       return `${publicUrl}/gateway/checkout?${new URLSearchParams({ ...checkout, ref: randomUUID() })}`;
     },
 
@@ -44,6 +47,11 @@ export function createFakeGateway(publicUrl) {
       });
       router.post('/paid', express.json(), async ({ body }, response) => {
         await paid(body.linkId, body.amount, body.ref);
+        response.status(204).end();
+      });
+      router.put('/failures', express.json(), ({ body }, response) => {
+        gateway.failsToCreateLinks = body?.failsToCreateLinks === true;
+        gateway.failsToCreateCheckouts = body?.failsToCreateCheckouts === true;
         response.status(204).end();
       });
       return router;

@@ -5,7 +5,7 @@ CREATE TABLE invoice_emails (
   invoice_id uuid NOT NULL REFERENCES invoices,
   kind text NOT NULL CHECK (kind IN ('invoice', 'reminder', 'receipt', 'credit_note')),
   payment_id uuid REFERENCES payments,
-  credit_note_id uuid,
+  credit_note_id uuid REFERENCES credit_notes,
   recipient_email text NOT NULL,
   is_automatic boolean NOT NULL,
   -- "cancelled" is a reminder or receipt that was no longer true when its job ran.

@@ -85,6 +85,9 @@ schemas:
       ctTrn: { $ref: 'common.yaml#/schemas/NullableText' }
       address: { $ref: 'common.yaml#/schemas/NullableText' }
       iban: { $ref: 'common.yaml#/schemas/NullableText' }
+      sendsReminders:
+        type: boolean
+        description: E-mails a reminder 1, 7, 14 and 30 days after an unpaid invoice's due date.
   Company:
     allOf:
       - $ref: '#/schemas/CompanyFields'
@@ -102,6 +105,7 @@ schemas:
         properties:
           ownerId: { $ref: 'common.yaml#/schemas/Id' }
           advisorId: { $ref: 'common.yaml#/schemas/NullableText' }
+          logoId: { $ref: 'common.yaml#/schemas/NullableText' }
           advisorName: { $ref: 'common.yaml#/schemas/NullableText' }
           status: { type: string, enum: [in_formation, licensed] }
           baseCurrency: { type: string, enum: [AED] }

@@ -1,4 +1,55 @@
 paths:
+  logo:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+    post:
+      operationId: uploadLogo
+      description: >
+        Replaces the logo with a PNG or JPEG of at most 2 MB. Sent invoices keep their logo.
+        GET /logos/{logoId} serves the image without a session.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, format: binary }
+            example: {}
+      responses:
+        '200': { $ref: 'companies.yaml#/responses/Company' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+    delete:
+      operationId: removeLogo
+      responses:
+        '200': { $ref: 'companies.yaml#/responses/Company' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  invoicePdf:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+      - $ref: 'invoices.yaml#/parameters/invoiceId'
+    get:
+      operationId: getInvoicePdf
+      description: The invoice as it was sent. A draft is rendered on demand and marked as a draft.
+      responses:
+        '200': { $ref: 'common.yaml#/responses/File' }
+        default: { $ref: 'common.yaml#/responses/Error' }
+  creditNotePdf:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+      - $ref: 'invoices.yaml#/parameters/invoiceId'
+      - {
+          name: creditNoteId,
+          in: path,
+          required: true,
+          schema: { $ref: 'common.yaml#/schemas/Id' },
+        }
+    get:
+      operationId: getCreditNotePdf
+      responses:
+        '200': { $ref: 'common.yaml#/responses/File' }
+        default: { $ref: 'common.yaml#/responses/Error' }
   emails:
     parameters:
       - $ref: 'common.yaml#/parameters/companyId'

@@ -5,6 +5,7 @@ import { createSessionGuard } from './auth/guards.js';
 import { createAccountRouter, createSignInRouter } from './auth/routes.js';
 import { createCasesRouter } from './cases/routes.js';
 import { createCompanyGuard } from './companies/guards.js';
+import { createLogoRouter, createPublicLogoRouter } from './companies/logo/routes.js';
 import { createCompaniesRouter } from './companies/routes.js';
 import { createCustomersRouter } from './customers/routes.js';
 import { createDocumentsRouter } from './documents/routes.js';
@@ -15,6 +16,7 @@ import { handleError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createInvoiceEmailsRouter } from './invoices/emails/routes.js';
 import { createPayPageRouter } from './invoices/payPage/routes.js';
+import { createInvoicePdfRouter } from './invoices/pdf/routes.js';
 import { createInvoicesRouter } from './invoices/routes.js';
 import { createSettlementRouter } from './invoices/settlementRoutes.js';
 import { createLedgerRouter } from './ledger/routes.js';
@@ -43,6 +45,7 @@ export function createApp(dependencies) {
   });
   app.use(createSignInRouter(dependencies, validateContract));
   app.use(createPayPageRouter(dependencies));
+  app.use(createPublicLogoRouter(dependencies));
 
   // Everything below needs a session; everything under a company needs access to that company.
   app.use(createSessionGuard(dependencies));
@@ -51,6 +54,7 @@ export function createApp(dependencies) {
 
   app.use(createAccountRouter(dependencies));
   app.use(createCompaniesRouter(dependencies));
+  app.use(createLogoRouter(dependencies));
 
   app.use(createPeopleRouter(dependencies));
 
@@ -62,6 +66,7 @@ export function createApp(dependencies) {
   app.use(createNotificationsRouter(dependencies));
 
   app.use(createCustomersRouter(dependencies));
+  app.use(createInvoicePdfRouter(dependencies));
   app.use(createInvoiceEmailsRouter(dependencies));
   app.use(createSettlementRouter(dependencies));
   app.use(createInvoicesRouter(dependencies));

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useDispatch } from 'react-redux';
 import { getCompany, listCompanies, updateCompany } from '../api/companies';
+import { removeLogo, uploadLogo } from '../api/logo';
 import { selectCompany } from '../session/thunks';
 import { COMPANY_LIST_KEY, getCompanyKey } from './queryKeys';
 import {
@@ -29,6 +30,12 @@ export const useCompany = () => useCompanyProfile().data;
 
 export const useUpdateCompany = () =>
   useCompanyMutation(updateCompany, () => PROFILE_KEY);
+
+export const useUploadLogo = () =>
+  useCompanyMutation(uploadLogo, () => PROFILE_KEY);
+
+export const useRemoveLogo = () =>
+  useCompanyMutation(removeLogo, () => PROFILE_KEY);
 
 /** Returns a function that makes a company the active one, with its profile already cached. */
 export function useActivateCompany() {

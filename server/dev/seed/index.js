@@ -8,6 +8,7 @@ import { migrateDatabase } from '../../src/database/migrate.js';
 import { createActor, readBody, scopeToCompany } from '../actors.js';
 import { seedCases } from './cases.js';
 import { seedInvoices } from './invoices.js';
+import { seedLogo } from './logo.js';
 import { seedMessages } from './messages.js';
 import { seedTransactions } from './transactions.js';
 
@@ -82,6 +83,7 @@ export async function seedDatabaseOnce(serverDependencies) {
   };
 
   await seedTransactions(context);
+  await seedLogo(context);
   await seedInvoices(context);
 
   await seedCases(context);

@@ -84,6 +84,7 @@ export const companySchema = yup.object({
   ctTrn: createTrnField(),
   address: createTextField(500),
   iban: createIbanField(),
+  sendsReminders: createBooleanField(),
 });
 
 export const taxInvoiceDetailsSchema = yup.object({

@@ -20,3 +20,13 @@ export function createSmtpMailer({ smtpUrl, mailFrom, publicUrl }) {
       }),
   };
 }
+
+/**
+ * Returns whether the SMTP server refused this recipient or this message for good. A refused login
+ * or sender is a fault of our configuration, and worth retrying.
+ */
+export function isPermanentRefusal(error) {
+  return (
+    error.responseCode >= 500 && ['RCPT TO', 'DATA'].includes(error.command)
+  );
+}

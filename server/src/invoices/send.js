@@ -10,28 +10,15 @@ import { runWithCompanyLock } from '../companies/lock.js';
 import { allocateDocumentNumber } from '../companies/queries.js';
 import {
   createRuleError,
-  createUnavailableError,
   requireFound,
 } from '../http/errors.js';
 import { requireCurrentVersion } from '../http/versioning.js';
 import { postJournalEntry } from '../ledger/journal.js';
 import { queueInvoiceEmail } from './emails/queue.js';
+import { createPayLinkId } from './gateway.js';
 import { buildBalanceLines, buildSaleLines } from './postings.js';
 import { findInvoice, updateInvoice } from './queries.js';
-
-async function createPayLinkId(paymentGateway, invoice) {
-  try {
-    return paymentGateway
-      ? (await paymentGateway.createLink(invoice)).linkId
-      : null;
-  } catch (error) {
-    throw createUnavailableError(
-      'pay_link_failed',
-      `PaymentGateway.createLink failed for invoice ${invoice.id}`,
-      error,
-    );
-  }
-}
+import { buildSupplier } from './supplier.js';
 
 /** Numbers, freezes, posts and e-mails a draft in one SQL transaction. A repeated call changes nothing. */
 export function sendInvoice(
@@ -66,12 +53,7 @@ export function sendInvoice(
       number,
       settlementStatus: getSettlementStatus(invoice),
       isTaxInvoice: isTaxDocument,
-      supplier: {
-        name: company.legalName,
-        address: company.address,
-        trn: isTaxDocument ? company.trn : null,
-        iban: company.iban,
-      },
+      supplier: buildSupplier(company, isTaxDocument),
       recipient: invoice.recipient,
       payToken: randomBytes(24).toString('base64url'),
       payLinkId: await createPayLinkId(paymentGateway, { ...invoice, number }),

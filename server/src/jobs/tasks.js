@@ -1,5 +1,5 @@
 import { deadlineSchedule, deadlineTasks } from '../deadlines/tasks.js';
-import { invoiceTasks } from '../invoices/tasks.js';
+import { invoiceSchedules, invoiceTasks } from '../invoices/tasks.js';
 import { notificationTasks } from '../notifications/tasks.js';
 
 /** Each task is `(dependencies, payload, helpers) => Promise<void>` and runs at least once. */
@@ -13,4 +13,4 @@ export const tasks = {
  * Recurring runs of `tasks`, each `{ task, match }`. `match` is a cron expression in UTC, so
  * '0 5 * * *' is 09:00 in the UAE. One instance enqueues each run. Tests start a run with enqueueJob.
  */
-export const schedules = [deadlineSchedule];
+export const schedules = [deadlineSchedule, ...invoiceSchedules];

@@ -2,6 +2,7 @@ import { createSetupCase, createUploadedDocument } from './cases.js';
 import { sendAttachment, sendMessage } from './messages.js';
 import { createPerson } from './people.js';
 import {
+  createCreditNote,
   createCustomer,
   createDraft,
   createPayment,
@@ -27,6 +28,13 @@ export const recordFactories = {
 
   customerId: async ({ owner }) => (await createCustomer(owner)).id,
   invoiceId: async ({ owner }) => (await createDraft(owner)).id,
+  creditNoteId: async ({ owner, ids }) =>
+    (
+      await createCreditNote(
+        owner,
+        await ensureInvoiceSent(owner, ids.invoiceId),
+      )
+    ).id,
   paymentId: async ({ owner, ids }) =>
     (await createPayment(owner, await ensureInvoiceSent(owner, ids.invoiceId)))
       .id,

@@ -1,6 +1,7 @@
 import { countDaysBetween, formatDate } from '@marsa/domain/dates';
 import { formatAmount, isPositiveAmount } from '@marsa/domain/money';
 import { getTranslator } from '../../i18n/index.js';
+import { formatIban } from '../supplier.js';
 
 /**
  * Returns the argument of renderEmail for an e-mail to an invoice's customer. Its heading is also the subject.
@@ -38,7 +39,7 @@ export function buildEmailContent(context) {
     ['reason', creditNote?.reason],
     ['dueDate', hasBalance && values.dueDate],
     ['balance', showsBalance && formatMoney(hasBalance ? invoice.balance : 0)],
-    ['iban', showsIban && invoice.supplier.iban],
+    ['iban', showsIban && formatIban(invoice.supplier.iban)],
   ];
   return {
     language,

@@ -66,3 +66,31 @@ export function findCompanyOwner(database, companyId) {
     WHERE companies.id = ${companyId}`,
   );
 }
+
+export async function listRemindingCompanyIds(database) {
+  const companies = await queryRows(
+    database,
+    sql`SELECT id FROM companies WHERE sends_reminders`,
+  );
+  return companies.map(company => company.id);
+}
+
+/** Lists the unpaid invoices due in the range that were not e-mailed since they became `daysOverdue` days overdue. */
+export function listInvoicesToRemind(
+  database,
+  companyId,
+  { firstDueDate, lastDueDate, daysOverdue },
+) {
+  return queryRows(
+    database,
+    sql`
+    SELECT id, company_id, customer_id FROM invoices
+    WHERE company_id = ${companyId} AND settlement_status IN ('sent', 'partially_paid')
+      AND due_date BETWEEN ${firstDueDate} AND ${lastDueDate}
+      AND NOT EXISTS (
+        SELECT 1 FROM invoice_emails
+        WHERE invoice_id = invoices.id AND kind IN ('invoice', 'reminder')
+          AND date >= due_date + ${daysOverdue}::integer
+      )`,
+  );
+}

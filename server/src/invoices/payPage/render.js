@@ -1,26 +1,65 @@
 import { readFileSync } from 'node:fs';
 import { formatDate } from '@marsa/domain/dates';
-import { formatAmount, isPositiveAmount } from '@marsa/domain/money';
+import {
+  formatAmount,
+  formatQuantity,
+  isNegativeAmount,
+  isPositiveAmount,
+  negateAmount,
+} from '@marsa/domain/money';
 import Handlebars from 'handlebars';
 import { getDirection, getTranslator } from '../../i18n/index.js';
+import { formatIban } from '../supplier.js';
 
-const renderTemplate = Handlebars.compile(
-  readFileSync(new URL('page.hbs', import.meta.url), 'utf8'),
+const readSource = fileName =>
+  readFileSync(new URL(fileName, import.meta.url), 'utf8');
+
+const renderTemplate = Handlebars.compile(readSource('page.hbs'));
+const partials = Object.fromEntries(
+  ['summary', 'bankDetails', 'lines'].map(name => [
+    name,
+    Handlebars.compile(readSource(`${name}.hbs`)),
+  ]),
 );
+const styleSheet = readSource('page.css');
 
-/** Renders the unknown-link state when `invoice` is undefined. */
-export function renderPayPage(invoice, { language, canPayByCard }) {
+function describeBalance({ status, balance, total }) {
+  return {
+    isPayable: isPositiveAmount(balance),
+    isVoid: status === 'void',
+    isPartlySettled: isPositiveAmount(balance) && balance !== total,
+    customerCredit: isNegativeAmount(balance) && negateAmount(balance),
+  };
+}
+
+/**
+ * Renders the unknown-link state when `invoice` is undefined.
+ * @param {{ language: string, invoice?: object, creditNotes?: object[], pagePath?: string,
+ *   canPayByCard?: boolean, hasCheckoutFailed?: boolean }} page
+ */
+export function renderPayPage({ invoice, language, ...page }) {
   const t = getTranslator(language);
   const helpers = {
     t: (key, { hash }) => t(key, hash),
-    date: date => formatDate(date, language),
-    amount: formatAmount,
-    money: amount => t('money', { amount: formatAmount(amount) }),
-    status: status => t(`payPage.status.${status}`),
-    isPositive: isPositiveAmount,
+    formatDate: date => formatDate(date, language),
+    formatMoney: amount => t('money', { amount: formatAmount(amount) }),
+    formatStatus: status => t(`payPage.status.${status}`),
+    formatRate: vatRate => t(`payPage.rates.${vatRate}`),
+    formatAmount,
+    formatQuantity,
+    formatIban,
+    negateAmount,
+    isPositiveAmount,
   };
   return renderTemplate(
-    { invoice, language, direction: getDirection(language), canPayByCard },
-    { helpers },
+    {
+      ...page,
+      invoice: invoice && { ...invoice, ...describeBalance(invoice) },
+      language,
+      otherLanguage: language === 'en' ? 'ar' : 'en',
+      direction: getDirection(language),
+      styleSheet,
+    },
+    { helpers, partials },
   );
 }

@@ -1,10 +1,19 @@
+import { fileURLToPath } from 'node:url';
+import { LANGUAGES } from '@marsa/domain/auth';
 import { isPositiveAmount } from '@marsa/domain/money';
-import { Router } from 'express';
+import express, { Router } from 'express';
 import helmet from 'helmet';
+import { listCreditNotes } from '../creditNoteQueries.js';
+import { createCheckoutUrl } from '../gateway.js';
 import { recordCardPayment } from '../payments.js';
+import { sendPdf } from '../pdf/routes.js';
+import { getCreditNotePdf, getInvoicePdf } from '../pdf/service.js';
 import { findInvoiceByPayToken } from '../queries.js';
 import { getPayUrl, serializeInvoice } from '../serialize.js';
 import { renderPayPage } from './render.js';
+
+const PAGE_PATH = '/pay/:payToken';
+const PAY_TOKEN_PATTERN = /^[\w-]+$/;
 
 // The page runs no script. `form-action` stays open because the form redirects to the card vendor.
 const setPagePolicy = helmet.contentSecurityPolicy({
@@ -12,48 +21,103 @@ const setPagePolicy = helmet.contentSecurityPolicy({
   directives: {
     defaultSrc: ["'none'"],
     styleSrc: ["'unsafe-inline'"],
+    fontSrc: ["'self'"],
+    imgSrc: ["'self'"],
     frameAncestors: ["'none'"],
   },
 });
+
+const serveFonts = express.static(
+  fileURLToPath(new URL('../../../assets/fonts', import.meta.url)),
+  { setHeaders: response => response.set('Cache-Control', 'max-age=2592000') },
+);
+
+/** The `lang` parameter of the page's switch, or else the browser's language. */
+const getLanguage = request =>
+  LANGUAGES.find(language => language === request.query.lang) ??
+  (request.acceptsLanguages(...LANGUAGES) || 'en');
 
 /** The routes that an invoice's recipient and the card vendor use, without a session. */
 export function createPayPageRouter(dependencies) {
   const { pool, config, paymentGateway } = dependencies;
   const canPayByCard = invoice =>
-    Boolean(paymentGateway && invoice?.payLinkId) &&
+    Boolean(paymentGateway && invoice.payLinkId) &&
     isPositiveAmount(invoice.balance);
-  const router = Router();
 
-  router.get('/pay/:payToken', setPagePolicy, async (request, response) => {
-    const invoice = await findInvoiceByPayToken(pool, request.params.payToken);
-    const language = request.acceptsLanguages('en', 'ar') || 'en';
-    response
-      .status(invoice ? 200 : 404)
-      .set('X-Robots-Tag', 'noindex')
-      .send(
-        renderPayPage(invoice && serializeInvoice(dependencies, invoice), {
-          language,
-          canPayByCard: canPayByCard(invoice),
-        }),
-      );
-  });
-
-  router.post('/pay/:payToken', async (request, response) => {
+  /** Sets `request.invoice`, or answers with the unknown-link page. */
+  async function loadInvoice(request, response, next) {
     const { payToken } = request.params;
-    const invoice = await findInvoiceByPayToken(pool, payToken);
-    const returnUrl = getPayUrl(config, encodeURIComponent(payToken));
-    const checkout = {
-      linkId: invoice?.payLinkId,
-      amount: invoice?.balance,
-      returnUrl,
-    };
-    response.redirect(
-      303,
-      canPayByCard(invoice)
-        ? await paymentGateway.createCheckoutUrl(checkout)
-        : returnUrl,
-    );
+    response.set('X-Robots-Tag', 'noindex');
+    request.invoice =
+      PAY_TOKEN_PATTERN.test(payToken) &&
+      (await findInvoiceByPayToken(pool, payToken));
+    if (request.invoice) {
+      next();
+    } else {
+      response
+        .status(404)
+        .send(renderPayPage({ language: getLanguage(request) }));
+    }
+  }
+
+  async function renderInvoicePage(
+    request,
+    { hasCheckoutFailed = false } = {},
+  ) {
+    const { invoice } = request;
+    return renderPayPage({
+      invoice: serializeInvoice(dependencies, invoice),
+      creditNotes: await listCreditNotes(pool, invoice.id),
+      pagePath: `/pay/${invoice.payToken}`,
+      language: getLanguage(request),
+      canPayByCard: canPayByCard(invoice),
+      hasCheckoutFailed,
+    });
+  }
+
+  const router = Router();
+  router.use('/fonts', serveFonts);
+  router.use(PAGE_PATH, setPagePolicy, loadInvoice);
+
+  router.get(PAGE_PATH, async (request, response) => {
+    response.send(await renderInvoicePage(request));
   });
+
+  router.post(PAGE_PATH, async (request, response) => {
+    const { invoice } = request;
+    const returnUrl = `${getPayUrl(config, invoice.payToken)}?lang=${getLanguage(request)}`;
+    if (!canPayByCard(invoice)) {
+      response.redirect(303, returnUrl);
+      return;
+    }
+    try {
+      const checkoutUrl = await createCheckoutUrl(paymentGateway, {
+        linkId: invoice.payLinkId,
+        amount: invoice.balance,
+        returnUrl,
+      });
+      response.redirect(303, checkoutUrl);
+    } catch (error) {
+      request.log.error({ error }, 'PaymentGateway.createCheckoutUrl failed');
+      response
+        .status(503)
+        .send(await renderInvoicePage(request, { hasCheckoutFailed: true }));
+    }
+  });
+
+  router.get(`${PAGE_PATH}/pdf`, async ({ invoice }, response) => {
+    sendPdf(response, await getInvoicePdf(dependencies, invoice));
+  });
+
+  router.get(
+    `${PAGE_PATH}/credit-notes/:creditNoteId/pdf`,
+    async ({ invoice, params }, response) => {
+      sendPdf(
+        response,
+        await getCreditNotePdf(dependencies, invoice, params.creditNoteId),
+      );
+    },
+  );
 
   if (paymentGateway) {
     const paid = (linkId, amount, ref) =>
