@@ -10,7 +10,8 @@ import {
   voidInvoice,
 } from '../../server/test/support/invoices.js';
 import { readBody } from '../support/backend.mjs';
-import { expect, test } from '../support/screenshotFixtures.mjs';
+import { expect } from '../support/fixtures.mjs';
+import { test } from '../support/screenshotFixtures.mjs';
 
 const LINES = [
   buildLine({ description: 'Brand identity', unitPrice: '10000.00' }),

@@ -6,8 +6,15 @@ export function findSignInCode(email) {
   return email.text.match(/^\d{6}$/m)?.[0];
 }
 
-/** Starts a loopback SMTP server that keeps every e-mail in `emails`, newest first. */
-export async function startSmtpCatcher({ port = 0, onEmail } = {}) {
+/**
+ * Starts a loopback SMTP server that keeps every e-mail in `emails`, newest first.
+ * `getRefusalCode(address)` can return an SMTP reply code that refuses a recipient.
+ */
+export async function startSmtpCatcher({
+  port = 0,
+  onEmail,
+  getRefusalCode,
+} = {}) {
   const emails = [];
   async function storeEmail(stream) {
     const { to, replyTo, subject, text, html, messageId, attachments } =
@@ -29,6 +36,13 @@ export async function startSmtpCatcher({ port = 0, onEmail } = {}) {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, callback) {
+      const responseCode = getRefusalCode?.(address);
+      callback(
+        responseCode &&
+          Object.assign(new Error(`Refused ${address}`), { responseCode }),
+      );
+    },
     onData: (stream, _session, callback) =>
       storeEmail(stream).then(() => callback(), callback),
   });

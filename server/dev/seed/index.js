@@ -7,6 +7,7 @@ import { createApp } from '../../src/app.js';
 import { migrateDatabase } from '../../src/database/migrate.js';
 import { createActor, readBody, scopeToCompany } from '../actors.js';
 import { seedCases } from './cases.js';
+import { markPastEmailsSent } from './invoiceEmails.js';
 import { seedInvoices } from './invoices.js';
 import { seedLogo } from './logo.js';
 import { seedMessages } from './messages.js';
@@ -90,5 +91,6 @@ export async function seedDatabaseOnce(serverDependencies) {
 
   await seedMessages(context);
 
+  await markPastEmailsSent(context);
   await promisify(httpServer.close.bind(httpServer))();
 }

@@ -1,7 +1,7 @@
 import { createUnavailableError } from '../http/errors.js';
 
 // Shorter than the app's request timeout. createLink also holds the company lock while it runs.
-export const GATEWAY_TIMEOUT_MS = 8000;
+const GATEWAY_TIMEOUT_MS = 8000;
 
 /** Rejects at the timeout, even when the adapter ignores `signal`. */
 async function callWithTimeout(call) {

@@ -8,7 +8,7 @@ import {
   insertInvoiceEmail,
 } from './queries.js';
 
-export const MAX_EMAILS_PER_DAY = 500;
+const MAX_EMAILS_PER_DAY = 500;
 
 async function findFirstDateUnderLimit(client, companyId, currentDate) {
   let date = currentDate;
