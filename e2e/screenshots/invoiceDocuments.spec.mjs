@@ -82,6 +82,7 @@ test('PDFs', async ({ backend }, { project }) => {
     lines: [
       'استشارات شهر مارس 2027 (PO-148)',
       'تصميم الهوية البصرية للشركة، ويشمل الشعار والألوان والخطوط ودليل الاستخدام لمدة 12 شهراً (المرحلة الأولى)',
+      'لا يشمل الطباعة',
       'Консультации, Şişli ve Łódź',
       '<b>Smith & Sons</b> =1+1',
       'https://example.com/a/very/long/address/that/has/no/space/in/it/at/all/and/goes/on',

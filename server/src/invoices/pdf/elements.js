@@ -2,6 +2,7 @@ import { Text, View } from '@react-pdf/renderer';
 import { createElement } from 'react';
 import { colors } from './theme.js';
 
+const MAX_BLOCK_LINE_COUNT = 15;
 const STARTS_WITH_ARABIC = /^\P{L}*(?=\p{L})\p{Script_Extensions=Arabic}/u;
 
 export const createView = (style, ...children) =>
@@ -10,6 +11,14 @@ export const createView = (style, ...children) =>
 /** A view that is never split across pages. */
 export const createBlock = (style, ...children) =>
   createElement(View, { style, wrap: false }, ...children);
+
+/** A view that is split across pages only when `text` could be taller than a page. */
+export const createTextBlock = (text, style, ...children) =>
+  createElement(
+    View,
+    { style, wrap: text.split('\n').length > MAX_BLOCK_LINE_COUNT },
+    ...children,
+  );
 
 /** Lays `text` out in the direction of its first letter. Returns null for empty text. */
 export function createText(text, style) {

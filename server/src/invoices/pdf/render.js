@@ -6,8 +6,18 @@ const RENDER_TIMEOUT_MS = 60_000;
 let thread = null;
 let previousRender = Promise.resolve();
 
+function startThread() {
+  // Without a listener, a failure between two renders would end the process.
+  return new Worker(new URL('renderThread.js', import.meta.url)).on(
+    'error',
+    () => {
+      thread = null;
+    },
+  );
+}
+
 async function renderInThread(content, logo) {
-  thread ??= new Worker(new URL('renderThread.js', import.meta.url));
+  thread ??= startThread();
   thread.ref();
   thread.postMessage({ content, logo });
   try {
@@ -17,7 +27,7 @@ async function renderInThread(content, logo) {
     thread.unref();
     return Buffer.from(bytes);
   } catch (error) {
-    await thread.terminate();
+    await thread?.terminate();
     thread = null;
     throw error;
   }

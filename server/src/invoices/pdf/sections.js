@@ -5,6 +5,7 @@ import {
   createLabel,
   createStackedLabel,
   createText,
+  createTextBlock,
   createView,
 } from './elements.js';
 import { colors, PAGE_MARGIN } from './theme.js';
@@ -107,7 +108,7 @@ export function createTotals({ totals }) {
         ...(isLast && {
           marginTop: 4,
           paddingTop: 9,
-          paddingBottom: 6,
+          paddingBottom: 5,
           borderRadius: 6,
           backgroundColor: colors.primaryTint,
         }),
@@ -126,7 +127,8 @@ export function createTotals({ totals }) {
 export function createNotes({ notes }) {
   const linkStyle = { fontSize: 9.5, color: colors.primaryText };
   return notes.map(({ label, value, isLink }) =>
-    createBlock(
+    createTextBlock(
+      value,
       { marginTop: 12, paddingHorizontal: 10, gap: 2 },
       createLabel(label, HEADING),
       isLink

@@ -1,14 +1,14 @@
 import { View } from '@react-pdf/renderer';
 import { createElement } from 'react';
 import {
-  createBlock,
   createStackedLabel,
   createText,
+  createTextBlock,
   createView,
 } from './elements.js';
 import { colors } from './theme.js';
 
-const MIN_NUMBER_COLUMN_WIDTH = 62;
+const MIN_NUMBER_COLUMN_WIDTH = 54;
 const DIGIT_WIDTH = 5.2;
 const CELL_GAP = 8;
 
@@ -21,7 +21,10 @@ function getColumnStyle(rows, columnIndex) {
   }
   const maxLength = Math.max(0, ...rows.map(row => row[columnIndex].length));
   return {
-    width: Math.max(MIN_NUMBER_COLUMN_WIDTH, maxLength * DIGIT_WIDTH + CELL_GAP),
+    width: Math.max(
+      MIN_NUMBER_COLUMN_WIDTH,
+      maxLength * DIGIT_WIDTH + CELL_GAP,
+    ),
   };
 }
 
@@ -55,7 +58,8 @@ export function createTable({ columns, rows }) {
     ),
   );
   const createRow = cells =>
-    createBlock(
+    createTextBlock(
+      cells[0],
       {
         ...ROW_STYLE,
         paddingTop: 7,

@@ -4,8 +4,11 @@ import { Font } from '@react-pdf/renderer';
 const FONTS_DIRECTORY = new URL('../../../assets/fonts/', import.meta.url);
 const MAX_UNBROKEN_WORD_LENGTH = 24;
 
-/** In fallback order: Latin, Arabic, then Cyrillic, Greek and the Latin letters that Lato lacks. */
-export const FONT_FAMILIES = ['Lato', 'NotoSansArabic', 'NotoSans'];
+/**
+ * In fallback order: Latin, Arabic, then Cyrillic, Greek and the Latin letters that Lato lacks.
+ * The app's Noto Sans Arabic draws a letter's dots as separate marks, which react-pdf misplaces.
+ */
+export const FONT_FAMILIES = ['Lato', 'Almarai', 'NotoSans'];
 
 export const colors = {
   primary: '#F7941E',
