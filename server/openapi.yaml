@@ -35,6 +35,16 @@ paths:
   /companies/{companyId}:
     $ref: 'openapi/companies.yaml#/paths/company'
 
+  # Appointments
+  /advisor/slots:
+    $ref: 'openapi/appointments.yaml#/paths/advisorSlots'
+  /advisor/slots/{slotId}:
+    $ref: 'openapi/appointments.yaml#/paths/advisorSlot'
+  /companies/{companyId}/cases/{caseId}/slots:
+    $ref: 'openapi/appointments.yaml#/paths/caseSlots'
+  /companies/{companyId}/cases/{caseId}/appointment:
+    $ref: 'openapi/appointments.yaml#/paths/caseAppointment'
+
   # People
   /companies/{companyId}/people:
     $ref: 'openapi/people.yaml#/paths/people'

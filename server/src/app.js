@@ -1,6 +1,7 @@
 import express from 'express';
 import helmet from 'helmet';
 import { createAdvisorsRouter } from './advisors/routes.js';
+import { createAppointmentsRouter } from './appointments/routes.js';
 import { createSessionGuard } from './auth/guards.js';
 import { createAccountRouter, createSignInRouter } from './auth/routes.js';
 import { createCasesRouter } from './cases/routes.js';
@@ -57,6 +58,7 @@ export function createApp(dependencies) {
   app.use(createLogoRouter(dependencies));
 
   app.use(createPeopleRouter(dependencies));
+  app.use(createAppointmentsRouter(dependencies));
 
   app.use(createCasesRouter(dependencies));
   app.use(createDocumentsRouter(dependencies));

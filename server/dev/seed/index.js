@@ -6,11 +6,13 @@ import { createClock } from '../../src/adapters/clock.js';
 import { createApp } from '../../src/app.js';
 import { migrateDatabase } from '../../src/database/migrate.js';
 import { createActor, readBody, scopeToCompany } from '../actors.js';
+import { seedAppointments } from './appointments.js';
 import { seedCases } from './cases.js';
 import { markPastEmailsSent } from './invoiceEmails.js';
 import { seedInvoices } from './invoices.js';
 import { seedLogo } from './logo.js';
 import { seedMessages } from './messages.js';
+import { seedPeople } from './people.js';
 import { seedTransactions } from './transactions.js';
 
 export const TEST_LOGINS = {
@@ -87,7 +89,9 @@ export async function seedDatabaseOnce(serverDependencies) {
   await seedLogo(context);
   await seedInvoices(context);
 
+  await seedPeople(context);
   await seedCases(context);
+  await seedAppointments(context);
 
   await seedMessages(context);
 

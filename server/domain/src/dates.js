@@ -80,3 +80,8 @@ export function formatDate(date, language, pattern = 'D MMM YYYY') {
 export function formatUaeTime(instant, language, pattern = 'HH:mm') {
   return toUaeTime(instant).locale(LOCALES[language]).format(pattern);
 }
+
+/** Formats `instant` in the host's time zone, for showing a device's time beside UAE time. */
+export function formatLocalTime(instant, language, pattern = 'HH:mm') {
+  return dayjs(instant).locale(LOCALES[language]).format(pattern);
+}

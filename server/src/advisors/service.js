@@ -4,6 +4,7 @@ import {
   parseInput,
 } from '@marsa/domain/fields';
 import * as yup from 'yup';
+import { releaseCompanyAppointments } from '../appointments/bookings.js';
 import { findUser } from '../auth/queries.js';
 import { reassignCases } from '../cases/queries.js';
 import { runWithCompanyLock } from '../companies/lock.js';
@@ -52,6 +53,7 @@ export function handOverCompany(
         'advisorId',
       );
     }
+    await releaseCompanyAppointments(client, companyId, clock.getCurrentTime());
     await assignCompany(client, companyId, advisorId);
     const notification = {
       companyId,

@@ -1,5 +1,6 @@
 import { CASE_RESULTS } from '@marsa/domain/caseResults';
 import { listNextStages, stageChangeSchema } from '@marsa/domain/cases';
+import { releaseCaseAppointment } from '../appointments/bookings.js';
 import { listCaseDocuments } from '../documents/queries.js';
 import { requireValidInput } from '../http/contract.js';
 import { createRuleError } from '../http/errors.js';
@@ -49,6 +50,7 @@ export function changeStage(dependencies, target, input) {
     }
     if (stage === 'rejected' || stage === 'cancelled') {
       await CASE_HANDLERS[serviceCase.type].onAbort?.(context);
+      await releaseCaseAppointment(client, serviceCase.id, currentTime);
     }
     await updateCase(client, serviceCase.id, { stage });
     await insertCaseEvent(client, {

@@ -1,9 +1,11 @@
+import { appointmentTasks } from '../appointments/tasks.js';
 import { deadlineSchedule, deadlineTasks } from '../deadlines/tasks.js';
 import { invoiceSchedules, invoiceTasks } from '../invoices/tasks.js';
 import { notificationTasks } from '../notifications/tasks.js';
 
 /** Each task is `(dependencies, payload, helpers) => Promise<void>` and runs at least once. */
 export const tasks = {
+  ...appointmentTasks,
   ...deadlineTasks,
   ...invoiceTasks,
   ...notificationTasks,

@@ -1,3 +1,4 @@
+import { CLOSED_STAGES } from '@marsa/domain/cases';
 import {
   buildAssignments,
   buildValues,
@@ -13,7 +14,10 @@ import {
   parseCursor,
 } from '../http/pagination.js';
 
-const PERSON_COLUMNS = sql`people.*`;
+/** `case_id` is the person's newest open case, or else the newest closed one. */
+const PERSON_COLUMNS = sql`
+  people.*,
+  (SELECT id FROM cases WHERE person_id = people.id ORDER BY stage = ANY(${CLOSED_STAGES}), number DESC LIMIT 1) AS case_id`;
 
 /** Returns the stored statuses: `visaStatus` is never "expired" here. */
 export function findPerson(database, companyId, personId) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createVisaCase } from '../support/cases.js';
 import { createPerson } from '../support/people.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -65,4 +66,26 @@ test('marks an Emirates ID as issued when an edit adds its expiry date', async (
   });
 
   assert.equal(response.body.eidStatus, 'issued');
+});
+
+test("links a person to the person's case", async () => {
+  const owner = await server.createOwner();
+  const visaCase = await createVisaCase(owner, await createPerson(owner));
+
+  const response = await owner.get('/people');
+
+  assert.equal(response.body.items[0].caseId, visaCase.id);
+});
+
+test('keeps a visa in progress through an edit', async () => {
+  const owner = await server.createOwner();
+  const person = await createPerson(owner);
+  await createVisaCase(owner, person);
+
+  const response = await owner.put(`/people/${person.id}`, {
+    ...person,
+    fullName: 'Omar K. Haddad',
+  });
+
+  assert.equal(response.body.visaStatus, 'in_progress');
 });

@@ -1,3 +1,4 @@
+import { publishSlots } from './appointments.js';
 import { createSetupCase, createUploadedDocument } from './cases.js';
 import { sendAttachment, sendMessage } from './messages.js';
 import { createPerson } from './people.js';
@@ -17,6 +18,7 @@ import { createTaxPayment, listTaxPeriods } from './tax.js';
  */
 export const recordFactories = {
   companyId: ({ owner }) => owner.company.id,
+  slotId: async ({ advisor }) => (await publishSlots(advisor))[0].id,
   personId: async ({ owner }) => (await createPerson(owner)).id,
 
   caseId: async ({ owner }) => (await createSetupCase(owner)).id,
