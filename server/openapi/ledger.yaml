@@ -260,6 +260,7 @@ schemas:
           companyId: { $ref: 'common.yaml#/schemas/Id' }
           source: { type: string, enum: [manual, payment, refund, tax_payment] }
           invoiceId: { $ref: 'common.yaml#/schemas/NullableText' }
+          taxPeriodId: { $ref: 'common.yaml#/schemas/NullableText' }
           attachmentKey: { $ref: 'common.yaml#/schemas/NullableText' }
           receipt:
             type: object

@@ -6,28 +6,50 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** A label with its value, as one row of a table. The value wraps below a label that leaves no room. */
-export default function ValueRow({ label, value, isTotal, onPress }) {
+const CHEVRON_SIZE = 20;
+
+/**
+ * A label with its value, as one row of a table. The value wraps below a label that leaves no room.
+ * `note` goes under the value. `isIndented` aligns the value with those of rows that have a chevron.
+ */
+export default function ValueRow({
+  label,
+  value,
+  note,
+  isTotal,
+  isIndented,
+  onPress,
+}) {
   const Container = onPress ? Touchable : View;
   const weight = isTotal ? 'black' : 'regular';
   return (
     <Container
       accessible
       aria-label={`${label}: ${value}`}
+      accessibilityHint={note}
       role={onPress ? 'button' : 'group'}
       {...(onPress && { onPress })}
-      style={styles.row}
+      style={[styles.row, isIndented && !onPress && styles.indented]}
     >
       <View style={[layout.spreadRow, layout.fill]}>
         <AppText weight={weight} style={styles.text}>
           {label}
         </AppText>
-        <AppText weight={weight} style={styles.text}>
-          {value}
-        </AppText>
+        <View style={styles.value}>
+          <AppText weight={weight}>{value}</AppText>
+          {note ? (
+            <AppText variant="small" secondary>
+              {note}
+            </AppText>
+          ) : null}
+        </View>
       </View>
       {onPress && (
-        <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+        <Icon
+          name="chevron-right"
+          size={CHEVRON_SIZE}
+          color={colors.textSecondary}
+        />
       )}
     </Container>
   );
@@ -41,5 +63,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
+  indented: { paddingEnd: CHEVRON_SIZE + spacing.xs },
+  value: { flexShrink: 1, alignItems: 'flex-end' },
   text: { flexShrink: 1 },
 });

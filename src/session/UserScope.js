@@ -18,7 +18,7 @@ import { getUserKey } from './storage';
 
 /** Owns one user's query cache and sync queue. Key it by user id, so that neither outlives the session. */
 export default function UserScope({ userId, children }) {
-  const { storage, connectivity } = usePlatform();
+  const { storage, connectivity, files } = usePlatform();
   const apiClient = useApiClient();
   const store = useStore();
   const [queryClient] = useState(createQueryClient);
@@ -30,8 +30,13 @@ export default function UserScope({ userId, children }) {
       isSessionActive: () => store.getState().session.user?.id === userId,
       sendEntry: entry => sendEntry(apiClient, entry),
       onChange: entries => store.dispatch(entriesChanged(entries)),
-      onSynced: (entry, record) =>
-        applyEntryToCache(queryClient, entry, record),
+      onSynced: (entry, record) => {
+        applyEntryToCache(queryClient, entry, record);
+        if (entry.record.receiptFile) {
+          // A copy that cannot be deleted must not stop the queue.
+          Promise.allSettled([files.remove(entry.record.receiptFile)]);
+        }
+      },
     }),
   );
 

@@ -137,6 +137,7 @@ export function createSyncQueue({
 
   return {
     submitChange,
+    discardEntry,
     flush,
     cancelRetry: () => clearTimeout(retryTimeoutId),
   };

@@ -13,7 +13,7 @@ import { buildPage, isIntegerKey, parseCursor } from '../http/pagination.js';
 
 const TRANSACTION_COLUMNS = sql`
   id, company_id, source, date, direction, category, amount, vat_amount, tax_treatment,
-  description, counterparty, attachment_key, receipt, invoice_id, version`;
+  description, counterparty, attachment_key, receipt, invoice_id, tax_period_id, version`;
 
 export function findTransaction(
   database,

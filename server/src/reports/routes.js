@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { listAccountEntries } from './accountEntries.js';
 import { getInvoiceAging, listUnpaidInvoices } from './aging.js';
 import { getCashFlow } from './cashFlow.js';
+import { getCashPosition } from './cashPosition.js';
 import { getBalanceSheet, getProfitAndLoss } from './service.js';
 
 const REPORTS_PATH = '/companies/:companyId/reports';
@@ -49,6 +50,10 @@ export function createReportsRouter(dependencies) {
       response.json(await listUnpaidInvoices(dependencies, company.id, query));
     },
   );
+
+  router.get(`${REPORTS_PATH}/cash-position`, async ({ company }, response) => {
+    response.json(await getCashPosition(dependencies, company));
+  });
 
   return router;
 }

@@ -41,6 +41,9 @@ export function getCategoryIcon(transaction) {
 }
 
 export function getCategoryTitle(t, transaction) {
+  if (transaction.source === 'payment') {
+    return t('books.invoicePayment');
+  }
   const category = getLedgerCategory(transaction);
   return t(`books.categories.${transaction.direction}.${category}.title`);
 }

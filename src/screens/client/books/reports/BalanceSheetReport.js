@@ -1,65 +1,69 @@
+import { buildBalanceSheetTable } from '@marsa/domain/reportTables';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Card from '../../../../components/Card';
-import QueryView from '../../../../components/QueryView';
-import Section from '../../../../components/Section';
-import Skeleton from '../../../../components/Skeleton';
-import ValueRow from '../../../../components/ValueRow';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useBalanceSheet } from '../../../../hooks/useReports';
 import { colors } from '../../../../styles/colors';
 import ReportChartCard from './ReportChartCard';
+import ReportTable from './ReportTable';
+import ReportView from './ReportView';
+import { getBalanceSheetDates } from './useReportSelection';
 
-const SECTIONS = [
-  { rowsKey: 'assets', totalKey: 'totalAssets' },
-  { rowsKey: 'liabilities', totalKey: 'totalLiabilities' },
-  { rowsKey: 'equity', totalKey: 'totalEquity' },
-];
+const TOTAL_FIELDS = {
+  assets: 'totalAssets',
+  liabilities: 'totalLiabilities',
+  equity: 'totalEquity',
+};
 
 export default function BalanceSheetReport({ period, periodButton }) {
   const { t } = useTranslation();
-  const { formatAmount, formatDate } = useFormat();
+  const { formatDate } = useFormat();
+  const navigation = useNavigation();
+  const { asOfDate, previousDate } = getBalanceSheetDates(period);
+  const query = useBalanceSheet(asOfDate);
+  const previousReport = useBalanceSheet(previousDate).data;
+
+  function renderReport(report) {
+    const series = [
+      { report, date: asOfDate, color: colors.primary },
+      { report: previousReport, date: previousDate, color: colors.text },
+    ].filter(item => item.report);
+    return (
+      <>
+        <ReportChartCard
+          label={t('reports.rows.total_equity')}
+          amount={report.totalEquity}
+          previousAmount={previousReport?.totalEquity}
+          periodButton={periodButton}
+          series={series.map(({ date, color }) => ({
+            label: t('reports.asOf', { date: formatDate(date) }),
+            color,
+          }))}
+          groups={Object.entries(TOTAL_FIELDS).map(([name, field]) => ({
+            label: t(`reports.sections.${name}`),
+            amounts: series.map(item => item.report[field]),
+          }))}
+        />
+        <ReportTable
+          table={buildBalanceSheetTable(report)}
+          previousTable={
+            previousReport && buildBalanceSheetTable(previousReport)
+          }
+          previousText={formatDate(previousDate)}
+          onOpenRow={row =>
+            navigation.navigate('AccountEntries', {
+              ...row.entries,
+              endDate: asOfDate,
+            })
+          }
+        />
+      </>
+    );
+  }
+
   return (
-    <QueryView
-      query={useBalanceSheet(period.endDate)}
-      skeleton={<Skeleton blockHeight={270} rowCount={3} />}
-    >
-      {report => (
-        <>
-          <ReportChartCard
-            label={t('reports.totalEquity')}
-            amount={report.totalEquity}
-            periodButton={periodButton}
-            series={[
-              {
-                label: t('reports.asOf', { date: formatDate(period.endDate) }),
-                color: colors.primary,
-              },
-            ]}
-            groups={SECTIONS.map(({ rowsKey, totalKey }) => ({
-              label: t(`reports.${rowsKey}`),
-              amounts: [report[totalKey]],
-            }))}
-          />
-          {SECTIONS.map(({ rowsKey, totalKey }) => (
-            <Section key={rowsKey} title={t(`reports.${rowsKey}`)}>
-              <Card isList>
-                {report[rowsKey].map(({ account, amount }) => (
-                  <ValueRow
-                    key={account}
-                    label={t(`reports.accounts.${account}`)}
-                    value={formatAmount(amount)}
-                  />
-                ))}
-                <ValueRow
-                  isTotal
-                  label={t(`reports.${totalKey}`)}
-                  value={formatAmount(report[totalKey])}
-                />
-              </Card>
-            </Section>
-          ))}
-        </>
-      )}
-    </QueryView>
+    <ReportView query={query} periodButton={periodButton}>
+      {renderReport}
+    </ReportView>
   );
 }

@@ -1,58 +1,53 @@
-import { negateAmount } from '@marsa/domain/money';
+import { getPreviousPeriod } from '@marsa/domain/periods';
+import { buildProfitAndLossTable } from '@marsa/domain/reportTables';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Card from '../../../../components/Card';
-import QueryView from '../../../../components/QueryView';
-import Skeleton from '../../../../components/Skeleton';
-import ValueRow from '../../../../components/ValueRow';
-import { useFormat } from '../../../../hooks/useFormat';
 import { useProfitAndLoss } from '../../../../hooks/useReports';
 import { colors } from '../../../../styles/colors';
+import { usePeriodText } from '../periods/usePeriodText';
 import ReportChartCard from './ReportChartCard';
+import ReportTable from './ReportTable';
+import ReportView from './ReportView';
+import { useMonthGroups } from './useMonthGroups';
 
 export default function ProfitAndLossReport({ period, periodButton }) {
   const { t } = useTranslation();
-  const { formatAmount, formatDate } = useFormat();
-  const series = [
-    { label: t('reports.accounts.revenue'), color: colors.primary },
-    { label: t('reports.costs'), color: colors.text },
-  ];
+  const navigation = useNavigation();
+  const getPeriodText = usePeriodText();
+  const listMonthGroups = useMonthGroups();
+  const query = useProfitAndLoss(period);
+  const previousPeriod = getPreviousPeriod(period);
+  const previousReport = useProfitAndLoss(previousPeriod).data;
   return (
-    <QueryView
-      query={useProfitAndLoss(period)}
-      skeleton={<Skeleton blockHeight={270} rowCount={3} />}
-    >
+    <ReportView query={query} periodButton={periodButton}>
       {report => (
         <>
           <ReportChartCard
-            label={t('reports.netProfit')}
+            label={t('reports.rows.net_profit')}
             amount={report.netProfit}
+            previousAmount={previousReport?.netProfit}
             periodButton={periodButton}
-            series={series}
-            groups={report.months.map(({ month, revenue, totalCosts }) => ({
-              label: formatDate(month, 'MMM'),
-              amounts: [revenue, totalCosts],
-            }))}
+            series={[
+              { label: t('reports.rows.revenue'), color: colors.primary },
+              { label: t('reports.costs'), color: colors.text },
+            ]}
+            groups={listMonthGroups(report.months, ['revenue', 'totalCosts'])}
           />
-          <Card isList>
-            <ValueRow
-              label={t('reports.accounts.revenue')}
-              value={formatAmount(report.revenue)}
-            />
-            {report.costs.map(({ account, amount }) => (
-              <ValueRow
-                key={account}
-                label={t(`reports.accounts.${account}`)}
-                value={formatAmount(negateAmount(amount))}
-              />
-            ))}
-            <ValueRow
-              isTotal
-              label={t('reports.netProfit')}
-              value={formatAmount(report.netProfit)}
-            />
-          </Card>
+          <ReportTable
+            table={buildProfitAndLossTable(report)}
+            previousTable={
+              previousReport && buildProfitAndLossTable(previousReport)
+            }
+            previousText={getPeriodText(previousPeriod)}
+            onOpenRow={row =>
+              navigation.navigate('AccountEntries', {
+                ...row.entries,
+                ...period,
+              })
+            }
+          />
         </>
       )}
-    </QueryView>
+    </ReportView>
   );
 }

@@ -5,10 +5,12 @@ import BarChart from '../../../../components/charts/BarChart';
 import LargeAmount from '../../../../components/LargeAmount';
 import { layout } from '../../../../styles/layout';
 import { spacing } from '../../../../styles/spacing';
+import ChangeBadge from './ChangeBadge';
 
 export default function ReportChartCard({
   label,
   amount,
+  previousAmount,
   periodButton,
   series,
   groups,
@@ -16,13 +18,16 @@ export default function ReportChartCard({
   return (
     <Card>
       <View>
-        <View style={[layout.spreadRow, styles.header]}>
+        <View style={layout.spreadRow}>
           <AppText variant="caption" secondary>
             {label}
           </AppText>
-          {periodButton}
+          <View style={styles.periodButton}>{periodButton}</View>
         </View>
-        <LargeAmount amount={amount} />
+        <View style={layout.spreadRow}>
+          <LargeAmount amount={amount} />
+          <ChangeBadge amount={amount} previousAmount={previousAmount} />
+        </View>
       </View>
       <BarChart label={label} series={series} groups={groups} />
     </Card>
@@ -30,5 +35,5 @@ export default function ReportChartCard({
 }
 
 const styles = StyleSheet.create({
-  header: { marginVertical: -spacing.sm },
+  periodButton: { flexShrink: 1, marginVertical: -spacing.sm },
 });

@@ -1,0 +1,35 @@
+import {
+  isZeroAmount,
+  negateAmount,
+  getMaxAmount,
+  roundAmount,
+  scaleAmount,
+  subtractAmounts,
+} from '@marsa/domain/money';
+import { useTranslation } from 'react-i18next';
+import Badge from '../../../../components/Badge';
+
+const MAX_PERCENT = 999;
+
+/** The change from `previousAmount` in percent. There is none when that is zero or unknown. */
+export default function ChangeBadge({ amount, previousAmount }) {
+  const { t } = useTranslation();
+  if (!previousAmount || isZeroAmount(previousAmount)) {
+    return null;
+  }
+  const base = getMaxAmount(previousAmount, negateAmount(previousAmount));
+  const percent = Number(
+    roundAmount(
+      scaleAmount(subtractAmounts(amount, previousAmount), 100, base),
+      0,
+    ),
+  );
+  if (percent === 0 || Math.abs(percent) > MAX_PERCENT) {
+    return null;
+  }
+  return percent > 0 ? (
+    <Badge tone="success" label={t('reports.increase', { percent })} />
+  ) : (
+    <Badge tone="danger" label={t('reports.decrease', { percent: -percent })} />
+  );
+}
