@@ -112,6 +112,15 @@ test('orders an Arabic line right to left, and its numbers left to right', async
   );
 });
 
+test('prints a question mark for a character that no font has', async () => {
+  const owner = await server.createOwner();
+  const invoice = await createSentInvoice(owner, {
+    lines: [buildLine({ description: 'Дизайн 🎉 logo' })],
+  });
+
+  assert.match(await getInvoiceText(owner, invoice), /Дизайн \? logo/);
+});
+
 test('prints each of 200 lines once, in order', async () => {
   const owner = await server.createOwner();
   const descriptions = Array.from(

@@ -1,5 +1,6 @@
 import { Text, View } from '@react-pdf/renderer';
 import { createElement } from 'react';
+import { replaceMissingGlyphs } from './fonts.js';
 import { colors } from './theme.js';
 
 const MAX_BLOCK_LINE_COUNT = 15;
@@ -31,7 +32,11 @@ export function createText(text, style) {
     textAlign: 'left',
     direction: STARTS_WITH_ARABIC.test(text) ? 'rtl' : 'ltr',
   };
-  return createElement(Text, { style: { ...baseStyle, ...style } }, text);
+  return createElement(
+    Text,
+    { style: { ...baseStyle, ...style } },
+    replaceMissingGlyphs(text),
+  );
 }
 
 const LABEL_STYLE = { fontSize: 8, color: colors.secondaryText };

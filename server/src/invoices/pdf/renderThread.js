@@ -1,6 +1,7 @@
 import { parentPort } from 'node:worker_threads';
 import { Document, Page, renderToBuffer, View } from '@react-pdf/renderer';
 import { createElement } from 'react';
+import { FONT_FAMILIES, loadFonts } from './fonts.js';
 import {
   createDraftNotice,
   createFacts,
@@ -11,7 +12,7 @@ import {
   createTotals,
 } from './sections.js';
 import { createTable } from './table.js';
-import { colors, FONT_FAMILIES, PAGE_MARGIN, registerFonts } from './theme.js';
+import { colors, PAGE_MARGIN } from './theme.js';
 
 const PAGE_STYLE = {
   padding: PAGE_MARGIN,
@@ -52,7 +53,7 @@ function createDocument(content, logo) {
   );
 }
 
-registerFonts();
+await loadFonts();
 
 // A failure is left unhandled: it ends this thread and rejects the call in render.js.
 parentPort.on('message', async ({ content, logo }) => {
