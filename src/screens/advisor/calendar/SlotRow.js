@@ -1,0 +1,51 @@
+import { addMinutes } from '@marsa/domain/appointments';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../../../components/IconButton';
+import ListRow from '../../../components/ListRow';
+import { useFormat } from '../../../hooks/useFormat';
+import { colors } from '../../../styles/colors';
+import { SERVICE_ICONS } from '../../client/services/serviceIcons';
+import { useSlotTime } from '../../common/appointments/slotTime';
+import { useOpenClientCase } from '../useOpenClientCase';
+
+export default function SlotRow({ slot, onWithdraw }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormat();
+  const { getDeviceText } = useSlotTime();
+  const openClientCase = useOpenClientCase();
+  const title = t('slots.timeRange', {
+    start: formatTime(slot.startsAt),
+    end: formatTime(addMinutes(slot.startsAt, slot.durationMin)),
+  });
+  const joinDetails = (...details) =>
+    [...details, getDeviceText(slot.startsAt)].filter(Boolean).join(' · ');
+  if (slot.status === 'booked') {
+    return (
+      <ListRow
+        {...SERVICE_ICONS[slot.caseType]}
+        title={title}
+        subtitle={joinDetails(
+          slot.companyName,
+          t(`services.types.${slot.caseType}.title`),
+        )}
+        onPress={() => openClientCase(slot.companyId, slot.caseId)}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="clock-outline"
+      tone="neutral"
+      title={title}
+      subtitle={joinDetails(t('slots.free'))}
+      trailing={
+        <IconButton
+          icon="close"
+          color={colors.textSecondary}
+          label={`${t('slots.withdraw')}: ${title}`}
+          onPress={onWithdraw}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import PublishSlotsScreen from './PublishSlotsScreen';
+
+export const calendarScreens = { PublishSlots: PublishSlotsScreen };

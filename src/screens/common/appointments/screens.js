@@ -1,0 +1,3 @@
+import BookAppointmentScreen from './BookAppointmentScreen';
+
+export const appointmentScreens = { BookAppointment: BookAppointmentScreen };
