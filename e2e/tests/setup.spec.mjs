@@ -6,10 +6,14 @@ async function fillShareholder(phone, fullName, share) {
   await phone.fill('Share', share);
 }
 
-async function fillSetupForm(phone, [firstShare, secondShare]) {
+async function fillSetupForm(phone, shares) {
   await phone.press('Start request');
   await phone.select('Free zone', 'DMCC');
   await phone.select('Legal form', 'FZCO');
+  await fillCompanySteps(phone, shares);
+}
+
+async function fillCompanySteps(phone, [firstShare, secondShare]) {
   await phone.press('Continue');
   await phone.fill('First choice', 'Dune Signal');
   await phone.fill('Second choice', 'Dune Works');
@@ -71,4 +75,19 @@ test('"Start a company" ends on the new case', async ({ phone, backend }) => {
   await phone.press('Submit request');
 
   await expect(phone.getText(/^Dune Signal · C-\d+$/)).toBeVisible();
+});
+
+test('"Start a company" accepts a mainland LLC', async ({ phone, backend }) => {
+  await phone.open(await backend.createUser());
+  await phone.press('Start a company');
+  await phone.pressText('Mainland or LLC');
+  await phone.press('Start request');
+  await phone.select('Emirate', 'Sharjah');
+  await phone.select('Legal form', 'LLC');
+  await fillCompanySteps(phone, ['60', '40']);
+
+  await phone.press('Submit request');
+
+  await expect(phone.getText(/^Dune Signal · C-\d+$/)).toBeVisible();
+  await expect(phone.getText('Mainland · Sharjah')).toBeVisible();
 });

@@ -2,6 +2,8 @@ import accountAr from './ar/account.json';
 import accountEn from './en/account.json';
 import activitiesAr from './ar/activities.json';
 import activitiesEn from './en/activities.json';
+import appointmentsAr from './ar/appointments.json';
+import appointmentsEn from './en/appointments.json';
 import booksAr from './ar/books.json';
 import booksEn from './en/books.json';
 import advisorAr from './ar/advisor.json';
@@ -39,6 +41,7 @@ import syncEn from './en/sync.json';
 export const STRING_BUNDLES = [
   { en: accountEn, ar: accountAr },
   { en: activitiesEn, ar: activitiesAr },
+  { en: appointmentsEn, ar: appointmentsAr },
   { en: booksEn, ar: booksAr },
   { en: advisorEn, ar: advisorAr },
   { en: caseDocumentsEn, ar: caseDocumentsAr },

@@ -1,3 +1,4 @@
+import AdvisorCalendarScreen from '../screens/advisor/calendar/AdvisorCalendarScreen';
 import QueueScreen from '../screens/advisor/queue/QueueScreen';
 import AccountScreen from '../screens/common/account/AccountScreen';
 import AppTabs from './AppTabs';
@@ -8,6 +9,12 @@ const TABS = [
     labelKey: 'advisor.queue',
     icon: 'inbox-full-outline',
     component: QueueScreen,
+  },
+  {
+    name: 'Calendar',
+    labelKey: 'slots.calendar',
+    icon: 'calendar-outline',
+    component: AdvisorCalendarScreen,
   },
   {
     name: 'AdvisorAccount',

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCompanyId, useIsOwner } from '../hooks/useSession';
+import { calendarScreens } from '../screens/advisor/calendar/screens';
 import { advisorScreens } from '../screens/advisor/screens';
 import { booksScreens } from '../screens/client/books/screens';
 import { companyScreens } from '../screens/client/companies/screens';
@@ -7,6 +8,7 @@ import { customerScreens } from '../screens/client/customers/screens';
 import { invoiceScreens } from '../screens/client/invoices/screens';
 import { serviceScreens } from '../screens/client/services/screens';
 import { accountScreens } from '../screens/common/account/screens';
+import { appointmentScreens } from '../screens/common/appointments/screens';
 import { caseScreens } from '../screens/common/cases/screens';
 import { fileScreens } from '../screens/common/files/screens';
 import AdvisorTabs from './AdvisorTabs';
@@ -23,6 +25,8 @@ const SCREENS = {
 
   ...serviceScreens,
   ...caseScreens,
+  ...appointmentScreens,
+  ...calendarScreens,
 
   ...customerScreens,
   ...invoiceScreens,

@@ -2,17 +2,17 @@ import { addMinutes } from '@marsa/domain/appointments';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
+import { useOpenClientScreen } from '../../../hooks/useAdvisor';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../styles/colors';
 import { SERVICE_ICONS } from '../../client/services/serviceIcons';
 import { useSlotTime } from '../../common/appointments/slotTime';
-import { useOpenClientCase } from '../useOpenClientCase';
 
 export default function SlotRow({ slot, onWithdraw }) {
   const { t } = useTranslation();
   const { formatTime } = useFormat();
   const { getDeviceText } = useSlotTime();
-  const openClientCase = useOpenClientCase();
+  const openClientScreen = useOpenClientScreen();
   const title = t('slots.timeRange', {
     start: formatTime(slot.startsAt),
     end: formatTime(addMinutes(slot.startsAt, slot.durationMin)),
@@ -28,7 +28,11 @@ export default function SlotRow({ slot, onWithdraw }) {
           slot.companyName,
           t(`services.types.${slot.caseType}.title`),
         )}
-        onPress={() => openClientCase(slot.companyId, slot.caseId)}
+        onPress={() =>
+          openClientScreen(slot.companyId, 'CaseDetail', {
+            caseId: slot.caseId,
+          })
+        }
       />
     );
   }

@@ -3,12 +3,14 @@ import Screen from '../../../components/Screen';
 import Tabs from '../../../components/Tabs';
 import CasesTab from './CasesTab';
 import CatalogueTab from './catalogue/CatalogueTab';
+import DocumentsTab from './DocumentsTab';
 import VisasTab from './people/VisasTab';
 
 const TAB_COMPONENTS = {
   start: CatalogueTab,
   cases: CasesTab,
   visas: VisasTab,
+  documents: DocumentsTab,
 };
 
 export default function ServicesScreen({ navigation, route }) {

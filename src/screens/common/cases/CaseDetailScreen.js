@@ -9,6 +9,7 @@ import { useCase } from '../../../hooks/useCases';
 import { useIsOwner } from '../../../hooks/useSession';
 import CompanyGate from '../../../navigation/CompanyGate';
 import RequestSummary from '../../client/services/RequestSummary';
+import CaseAppointmentSection from '../appointments/CaseAppointmentSection';
 import CancelCaseButton from './CancelCaseButton';
 import CaseTimeline from './CaseTimeline';
 import ClientCard from './ClientCard';
@@ -43,6 +44,7 @@ function CaseDetail({ serviceCase }) {
         {serviceCase.result && <ResultSection serviceCase={serviceCase} />}
         <OutputFilesSection serviceCase={serviceCase} />
         <DocumentsSection serviceCase={serviceCase} />
+        <CaseAppointmentSection serviceCase={serviceCase} />
         {type === 'visa' && <VisaStepsSection serviceCase={serviceCase} />}
         <Section title={t(isOwner ? 'cases.request' : 'advisor.request')}>
           <RequestSummary serviceCase={serviceCase} />
