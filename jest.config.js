@@ -17,6 +17,6 @@ module.exports = {
     '^(yup|decimal\\.js|dayjs(?:/.*)?)$': '<rootDir>/node_modules/$1',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|react-redux|immer|uuid|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|@sentry|react-redux|immer|uuid|standard-navigation))',
   ],
 };
