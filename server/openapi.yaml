@@ -28,6 +28,8 @@ paths:
     $ref: 'openapi/auth.yaml#/paths/signOut'
   /me:
     $ref: 'openapi/auth.yaml#/paths/me'
+  /me/close:
+    $ref: 'openapi/auth.yaml#/paths/close'
 
   # Companies
   /companies:

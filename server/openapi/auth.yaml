@@ -74,6 +74,23 @@ paths:
       responses:
         '200': { $ref: '#/responses/User' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  close:
+    post:
+      operationId: closeAccount
+      description: Ends every session and erases the personal data that tax law does not require.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: { $ref: 'common.yaml#/schemas/Text' }
+            example: { email: layla@example.com }
+      responses:
+        '204': { description: The account is closed. }
+        default: { $ref: 'common.yaml#/responses/Error' }
 responses:
   User:
     description: The signed-in user.

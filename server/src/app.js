@@ -1,12 +1,16 @@
 import express from 'express';
 import helmet from 'helmet';
+import { createAccountClosureRouter } from './account/routes.js';
 import { createAdvisorsRouter } from './advisors/routes.js';
 import { createAppointmentsRouter } from './appointments/routes.js';
 import { createSessionGuard } from './auth/guards.js';
 import { createAccountRouter, createSignInRouter } from './auth/routes.js';
 import { createCasesRouter } from './cases/routes.js';
 import { createCompanyGuard } from './companies/guards.js';
-import { createLogoRouter, createPublicLogoRouter } from './companies/logo/routes.js';
+import {
+  createLogoRouter,
+  createPublicLogoRouter,
+} from './companies/logo/routes.js';
 import { createCompaniesRouter } from './companies/routes.js';
 import { createCustomersRouter } from './customers/routes.js';
 import { createDocumentsRouter } from './documents/routes.js';
@@ -54,6 +58,7 @@ export function createApp(dependencies) {
   app.use(validateContract);
 
   app.use(createAccountRouter(dependencies));
+  app.use(createAccountClosureRouter(dependencies));
   app.use(createCompaniesRouter(dependencies));
   app.use(createLogoRouter(dependencies));
 

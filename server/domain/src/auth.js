@@ -25,3 +25,14 @@ export const profileSchema = yup.object({
   name: createTextField(100),
   language: createChoiceField(LANGUAGES),
 });
+
+export const nameSchema = yup.object({
+  name: profileSchema.fields.name.required('required'),
+});
+
+/** The user confirms by typing `accountEmail`, which is passed in the context. */
+export const accountClosureSchema = yup.object({
+  email: createEmailField()
+    .required('required')
+    .oneOf([yup.ref('$accountEmail')], 'account_email_mismatch'),
+});

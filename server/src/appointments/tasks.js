@@ -13,6 +13,10 @@ async function sendAppointmentEmail({ pool, mailer, clock, config }, payload) {
     pool,
     caseId,
   );
+  // A closed account has no address.
+  if (!email) {
+    return;
+  }
   const t = getTranslator(language);
   const isCancelled = change === 'cancelled';
   const values = { advisorName: slot.advisorName, caseNumber, companyName };

@@ -26,7 +26,8 @@ export function listLicensedCompanies(database, { afterId, limit }) {
     database,
     sql`
     SELECT * FROM companies
-    WHERE status = 'licensed' ${afterId ? sql`AND id > ${afterId}` : empty}
+    WHERE status = 'licensed' AND (SELECT closed_at FROM users WHERE id = owner_id) IS NULL
+      ${afterId ? sql`AND id > ${afterId}` : empty}
     ORDER BY id LIMIT ${limit}`,
   );
 }

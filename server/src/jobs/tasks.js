@@ -1,5 +1,6 @@
 import { appointmentTasks } from '../appointments/tasks.js';
 import { deadlineSchedule, deadlineTasks } from '../deadlines/tasks.js';
+import { fileTasks } from '../files/tasks.js';
 import { invoiceSchedules, invoiceTasks } from '../invoices/tasks.js';
 import { notificationTasks } from '../notifications/tasks.js';
 
@@ -7,6 +8,7 @@ import { notificationTasks } from '../notifications/tasks.js';
 export const tasks = {
   ...appointmentTasks,
   ...deadlineTasks,
+  ...fileTasks,
   ...invoiceTasks,
   ...notificationTasks,
 };

@@ -6,11 +6,14 @@ import { getTranslator } from '../i18n/index.js';
 import { findNotification } from './queries.js';
 
 async function sendNotificationEmail({ pool, mailer }, { notificationId }) {
-  const { userId, companyName, type, params } = await findNotification(
-    pool,
-    notificationId,
-  );
-  const { email, language } = await findUser(pool, userId);
+  const notification = await findNotification(pool, notificationId);
+  const user = notification && (await findUser(pool, notification.userId));
+  // Closing an account deletes its notifications and its address.
+  if (!user?.email) {
+    return;
+  }
+  const { companyName, type, params } = notification;
+  const { email, language } = user;
   const t = getTranslator(language);
   const formatMoney = amount => t('money', { amount: formatAmount(amount) });
   const values = {

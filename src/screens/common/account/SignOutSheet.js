@@ -1,21 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
-import { revokeSession } from '../../../api/auth';
+import { useSelector } from 'react-redux';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
-import { useApiClient } from '../../../hooks/useSession';
-import { endSession } from '../../../session/thunks';
+import { useSignOut } from '../../../hooks/useAccount';
 
 export default function SignOutSheet({ sheet }) {
   const { t } = useTranslation();
-  const client = useApiClient();
-  const dispatch = useDispatch();
+  const signOut = useSignOut();
   const unsyncedCount = useSelector(state => state.sync.entries.length);
-
-  async function signOut() {
-    // Signing out also works offline; the phone then forgets a token that the server lets expire.
-    await Promise.allSettled([revokeSession(client)]);
-    await dispatch(endSession());
-  }
 
   return (
     <ConfirmSheet

@@ -1,3 +1,7 @@
 import AccountScreen from './AccountScreen';
+import CloseAccountScreen from './CloseAccountScreen';
 
-export const accountScreens = { Account: AccountScreen };
+export const accountScreens = {
+  Account: AccountScreen,
+  CloseAccount: CloseAccountScreen,
+};

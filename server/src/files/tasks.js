@@ -1,0 +1,7 @@
+async function deleteFiles({ fileStore }, { fileKeys }) {
+  for (const fileKey of fileKeys) {
+    await fileStore.delete(fileKey);
+  }
+}
+
+export const fileTasks = { delete_files: deleteFiles };
