@@ -24,3 +24,6 @@ export const deleteCustomer = (client, companyId, { id, version }) =>
     path: { companyId, customerId: id },
     query: { version },
   });
+
+export const getCustomerBalance = (client, companyId, customerId) =>
+  client.get(`${ITEM_ROUTE}/balance`, { path: { companyId, customerId } });

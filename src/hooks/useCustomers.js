@@ -1,4 +1,9 @@
-import { getCustomer, listCustomers } from '../api/customers';
+import {
+  getCustomer,
+  getCustomerBalance,
+  listCustomers,
+} from '../api/customers';
+import { useCompanyQuery } from './useCompanyData';
 import {
   useSyncedList,
   useSyncedRecord,
@@ -10,5 +15,8 @@ export const useCustomers = filter =>
 
 export const useCustomer = customerId =>
   useSyncedRecord('customers', getCustomer, customerId);
+
+export const useCustomerBalance = customerId =>
+  useCompanyQuery(['customers', 'balance'], getCustomerBalance, customerId);
 
 export const useCustomerWrites = () => useSyncedWrites('customers');

@@ -1,8 +1,16 @@
 import {
+  emailInvoice,
   getInvoice,
+  getInvoiceHistory,
   getUnpaidTotals,
+  issueCreditNote,
   listInvoices,
+  listLineSuggestions,
+  recordPayment,
+  recordRefund,
+  reversePayment,
   sendInvoice,
+  voidInvoice,
 } from '../api/invoices';
 import { useCompanyMutation, useCompanyQuery } from './useCompanyData';
 import {
@@ -22,7 +30,26 @@ export const useInvoice = invoiceId =>
 export const useUnpaidTotals = () =>
   useCompanyQuery(['unpaidTotals'], getUnpaidTotals, null);
 
+export const useInvoiceHistory = invoiceId =>
+  useCompanyQuery(['invoices', 'history'], getInvoiceHistory, invoiceId);
+
+export const useLineSuggestions = () =>
+  useCompanyQuery(['invoices', 'lineSuggestions'], listLineSuggestions, null);
+
 export const useDraftWrites = () => useSyncedWrites('invoices');
 
 export const useSendInvoice = () =>
   useCompanyMutation(sendInvoice, getInvoiceKey);
+
+export const useVoidInvoice = () =>
+  useCompanyMutation(voidInvoice, getInvoiceKey);
+
+export const useRecordPayment = () => useCompanyMutation(recordPayment);
+
+export const useReversePayment = () => useCompanyMutation(reversePayment);
+
+export const useRecordRefund = () => useCompanyMutation(recordRefund);
+
+export const useIssueCreditNote = () => useCompanyMutation(issueCreditNote);
+
+export const useEmailInvoice = () => useCompanyMutation(emailInvoice);

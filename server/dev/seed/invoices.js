@@ -42,6 +42,9 @@ const SERVICES = [
 
 const INVOICE_INTERVAL_DAYS = 10;
 const UNPAID_INVOICE_COUNT = 4;
+// Offsets from the latest invoice.
+const CREDITED_INVOICE_OFFSET = 4;
+const VOID_INVOICE_OFFSET = 6;
 
 function buildInvoice(customer, issueDate, service) {
   return {
@@ -50,6 +53,29 @@ function buildInvoice(customer, issueDate, service) {
     dueDate: addDays(issueDate, 30),
     lines: [{ ...service, vatRate: '5' }],
   };
+}
+
+/** Settles an old invoice: most by card or bank transfer, one after a credit note, one by a void. */
+async function settleInvoice(owner, invoice, laterInvoiceCount, payByCard) {
+  const post = (subpath, body) =>
+    readBody(owner.post(`/invoices/${invoice.id}/${subpath}`, body));
+  if (laterInvoiceCount === VOID_INVOICE_OFFSET) {
+    return post('void', { reason: 'The event was cancelled' });
+  }
+  if (laterInvoiceCount === CREDITED_INVOICE_OFFSET) {
+    await post('credit-notes', {
+      reason: 'Agreed discount for late delivery',
+      lines: [{ invoiceLineId: invoice.lines[0].id, lineNet: '1000.00' }],
+    });
+  }
+  const { balance } = await readBody(owner.get(`/invoices/${invoice.id}`));
+  return laterInvoiceCount % 3 === 0
+    ? payByCard(invoice, balance)
+    : post('payments', {
+        amount: balance,
+        method: 'bank',
+        externalRef: `FT${invoice.issueDate.replaceAll('-', '')}`,
+      });
 }
 
 export async function seedInvoices({
@@ -63,16 +89,14 @@ export async function seedInvoices({
   for (const customer of CUSTOMERS) {
     customers.push(await readBody(owner.post('/customers', customer)));
   }
-  const payByCard = (invoice, amount, date) => {
-    setDate(date);
-    return readBody(
+  const payByCard = (invoice, amount) =>
+    readBody(
       agent.post('/gateway/paid').send({
         linkId: invoice.payLinkId,
         amount,
         ref: `charge-${invoice.number}`,
       }),
     );
-  };
 
   const invoiceCount = Math.floor(
     countDaysBetween(firstMonth, currentDate) / INVOICE_INTERVAL_DAYS,
@@ -96,9 +120,11 @@ export async function seedInvoices({
     );
     const invoice = await readBody(owner.post(`/invoices/${draft.id}/send`));
     if (laterInvoiceCount >= UNPAID_INVOICE_COUNT) {
-      await payByCard(invoice, invoice.total, addDays(issueDate, 18));
+      setDate(addDays(issueDate, 18));
+      await settleInvoice(owner, invoice, laterInvoiceCount, payByCard);
     } else if (laterInvoiceCount === 1) {
-      await payByCard(invoice, '5000.00', addDays(issueDate, 6));
+      setDate(addDays(issueDate, 6));
+      await payByCard(invoice, '5000.00');
     }
   }
   setDate(currentDate);

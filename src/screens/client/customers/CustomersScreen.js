@@ -6,14 +6,16 @@ import Screen from '../../../components/Screen';
 import SearchBar from '../../../components/SearchBar';
 import { useCustomers } from '../../../hooks/useCustomers';
 import { useSearch } from '../../../hooks/useSearch';
+import { useIsOwner } from '../../../hooks/useSession';
 import { useSheet } from '../../../hooks/useSheet';
 import CustomerFormSheet from './CustomerFormSheet';
 import CustomerRow from './CustomerRow';
 import CustomersEmptyState from './CustomersEmptyState';
 
-export default function CustomersScreen() {
+export default function CustomersScreen({ navigation }) {
   const { t } = useTranslation();
   const { text, setText, search } = useSearch();
+  const isOwner = useIsOwner();
   const formSheet = useSheet();
   return (
     <Screen title={t('customers.title')}>
@@ -30,19 +32,20 @@ export default function CustomersScreen() {
           <Card isList>
             <CustomerRow
               customer={customer}
-              onPress={() => formSheet.open(customer)}
+              onPress={() =>
+                navigation.navigate('CustomerDetail', {
+                  customerId: customer.id,
+                })
+              }
             />
           </Card>
         )}
         empty={<CustomersEmptyState search={search} />}
       />
-      <FloatingButton label={t('customers.new')} onPress={formSheet.open} />
-      {formSheet.isOpen && (
-        <CustomerFormSheet
-          customer={formSheet.value}
-          onClose={formSheet.close}
-        />
+      {isOwner && (
+        <FloatingButton label={t('customers.new')} onPress={formSheet.open} />
       )}
+      {formSheet.isOpen && <CustomerFormSheet onClose={formSheet.close} />}
     </Screen>
   );
 }

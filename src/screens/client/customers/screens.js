@@ -1,3 +1,7 @@
+import CustomerDetailScreen from './CustomerDetailScreen';
 import CustomersScreen from './CustomersScreen';
 
-export const customerScreens = { Customers: CustomersScreen };
+export const customerScreens = {
+  Customers: CustomersScreen,
+  CustomerDetail: CustomerDetailScreen,
+};

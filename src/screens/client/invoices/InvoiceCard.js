@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsOwner } from '../../../hooks/useSession';
 import { layout } from '../../../styles/layout';
 import { getCurrentDate } from '../../../utils/currentDate';
 import InvoiceStatusBadge from './InvoiceStatusBadge';
@@ -24,6 +25,12 @@ function getProgressText(t, format, invoice) {
       return t('invoices.daysLate', {
         count: countDaysBetween(invoice.dueDate, getCurrentDate()),
       });
+    case 'paid':
+      return invoice.lastPaymentDate
+        ? t('invoices.paidOn', {
+            date: format.formatShortDate(invoice.lastPaymentDate),
+          })
+        : format.formatShortDate(invoice.issueDate);
     default:
       return invoice.syncState
         ? t('invoices.savedOnPhone')
@@ -36,10 +43,12 @@ function InvoiceCard({ invoice }) {
   const format = useFormat();
   const navigation = useNavigation();
   const screenName =
-    invoice.status === 'draft' ? 'InvoiceEditor' : 'InvoiceDetail';
+    useIsOwner() && invoice.status === 'draft'
+      ? 'InvoiceEditor'
+      : 'InvoiceDetail';
   return (
     <Card
-      onPress={() => navigation.navigate(screenName, { invoiceId: invoice.id })}
+      onPress={() => navigation.push(screenName, { invoiceId: invoice.id })}
       style={styles.card}
     >
       <View style={layout.fieldRow}>

@@ -3,7 +3,8 @@ import Card from '../../../components/Card';
 import ValueRow from '../../../components/ValueRow';
 import { useFormat } from '../../../hooks/useFormat';
 
-export default function InvoiceTotalsCard({ totals }) {
+/** `children` are further rows below the total. */
+export default function InvoiceTotalsCard({ totals, totalLabel, children }) {
   const { t } = useTranslation();
   const { formatAmount, formatMoney } = useFormat();
   return (
@@ -15,9 +16,10 @@ export default function InvoiceTotalsCard({ totals }) {
       <ValueRow label={t('common.vat')} value={formatAmount(totals.vatTotal)} />
       <ValueRow
         isTotal
-        label={t('invoices.total')}
+        label={totalLabel ?? t('invoices.total')}
         value={formatMoney(totals.total)}
       />
+      {children}
     </Card>
   );
 }

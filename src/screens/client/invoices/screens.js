@@ -1,7 +1,11 @@
+import CreditNoteScreen from './detail/CreditNoteScreen';
+import InvoiceDetailScreen from './detail/InvoiceDetailScreen';
 import InvoiceEditorScreen from './editor/InvoiceEditorScreen';
-import InvoiceDetailScreen from './InvoiceDetailScreen';
+import InvoicesScreen from './InvoicesScreen';
 
 export const invoiceScreens = {
+  ClientInvoices: InvoicesScreen,
+  CreditNote: CreditNoteScreen,
   InvoiceEditor: InvoiceEditorScreen,
   InvoiceDetail: InvoiceDetailScreen,
 };

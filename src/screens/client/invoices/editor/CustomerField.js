@@ -7,6 +7,7 @@ import {
   useFormContext,
 } from '../../../../components/form/FormContext';
 import ListRow from '../../../../components/ListRow';
+import { useCustomer } from '../../../../hooks/useCustomers';
 import { useSheet } from '../../../../hooks/useSheet';
 import { colors } from '../../../../styles/colors';
 import { spacing } from '../../../../styles/spacing';
@@ -18,6 +19,8 @@ export default function CustomerField() {
   const { t } = useTranslation();
   const { values, setValues } = useFormContext();
   const field = useField('customerId');
+  // `recipient` is a copy, which shows while the customer itself is not cached.
+  const customer = useCustomer(values.customerId).data ?? values.recipient;
   const pickerSheet = useSheet();
   const formSheet = useSheet();
 
@@ -28,9 +31,9 @@ export default function CustomerField() {
 
   return (
     <View ref={field.viewRef} collapsable={false} style={styles.field}>
-      {values.recipient ? (
+      {customer ? (
         <CustomerRow
-          customer={values.recipient}
+          customer={customer}
           trailing={
             <AppText weight="bold" color={colors.primaryText}>
               {t('common.change')}

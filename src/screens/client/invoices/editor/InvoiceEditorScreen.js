@@ -1,40 +1,43 @@
-import { addDays } from '@marsa/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import QueryView from '../../../../components/QueryView';
 import Screen from '../../../../components/Screen';
 import ScrollContent from '../../../../components/ScrollContent';
 import { useInvoice } from '../../../../hooks/useInvoices';
-import { getCurrentDate } from '../../../../utils/currentDate';
+import InvoiceDetailScreen from '../detail/InvoiceDetailScreen';
+import { createDuplicateDraft, createEmptyDraft } from './createDraft';
 import InvoiceForm from './InvoiceForm';
 
-const DEFAULT_TERM_DAYS = 30;
-
-function createEmptyDraft() {
-  const issueDate = getCurrentDate();
-  return {
-    id: createUuid(),
-    issueDate,
-    dueDate: addDays(issueDate, DEFAULT_TERM_DAYS),
-    lines: [],
-  };
-}
-
-/** Edits the draft `invoiceId`, or a new one. */
+/** Edits the draft `invoiceId`, or a new draft: a copy of `sourceInvoice`, or an empty one for an optional `customer`. */
 export default function InvoiceEditorScreen({ route }) {
   const { t } = useTranslation();
-  const invoiceId = route.params?.invoiceId;
+  const { invoiceId, sourceInvoice, customer } = route.params ?? {};
   const query = useInvoice(invoiceId);
   // Kept once loaded, so that the form stays mounted whatever happens to the query.
-  const [draft, setDraft] = useState(() =>
-    invoiceId ? query.data : createEmptyDraft(),
-  );
+  const [draft, setDraft] = useState(() => {
+    if (invoiceId) {
+      return query.data;
+    }
+    return sourceInvoice
+      ? createDuplicateDraft(sourceInvoice)
+      : createEmptyDraft(customer);
+  });
   if (!draft && query.data) {
     setDraft(query.data);
   }
+  // Another device has sent it.
+  if (draft?.number) {
+    return <InvoiceDetailScreen route={route} />;
+  }
   if (draft) {
-    return <InvoiceForm draft={draft} />;
+    return (
+      <InvoiceForm
+        key={draft.version}
+        draft={draft}
+        latestDraft={query.data}
+        onReload={setDraft}
+      />
+    );
   }
   return (
     <Screen title={t('invoices.editDraft')}>

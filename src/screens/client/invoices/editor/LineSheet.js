@@ -15,11 +15,18 @@ import ValueRow from '../../../../components/ValueRow';
 import { useCompany } from '../../../../hooks/useCompanies';
 import { useFormat } from '../../../../hooks/useFormat';
 import { layout } from '../../../../styles/layout';
+import LineSuggestions from './LineSuggestions';
 
 const amountsSchema = invoiceLineSchema.omit(['description']);
 
 /** Edits `line`, or a new line when it is undefined. */
-export default function LineSheet({ line, onSave, onRemove, onClose }) {
+export default function LineSheet({
+  line,
+  suggestions,
+  onSave,
+  onRemove,
+  onClose,
+}) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { vatRegistered } = useCompany();
@@ -51,6 +58,13 @@ export default function LineSheet({ line, onSave, onRemove, onClose }) {
         label={t('common.description')}
         autoFocus={!line}
       />
+      {!line && (
+        <LineSuggestions
+          suggestions={suggestions.filter(({ vatRate }) =>
+            vatRates.includes(vatRate),
+          )}
+        />
+      )}
       <View style={layout.fieldRow}>
         <TextField
           name="qty"

@@ -4,9 +4,10 @@ import {
   invoiceSchema,
 } from '@marsa/domain/invoices';
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, createOfflineError } from '../../../../api/client';
+import { getInvoiceFile } from '../../../../api/invoices';
 import { useForm } from '../../../../components/form/useForm';
 import { useCompany } from '../../../../hooks/useCompanies';
 import { useDraftWrites, useSendInvoice } from '../../../../hooks/useInvoices';
@@ -16,16 +17,20 @@ import { showSavedToast, showToast } from '../../../../utils/toast';
 const MISSING_DETAILS_CODES = ['trn_required', 'company_address_required'];
 
 /**
- * The editor's form. `submit({ shouldSend })` saves the draft, then sends it when asked. `company`
- * in that argument is a just-updated company that the query has not delivered yet.
+ * The editor's form. `submit({ action })` saves the draft, and then leaves ("save"), sends it
+ * ("send") or opens it ("preview"). `company` in that argument is a just-updated company that the
+ * query has not delivered yet. `onReload(latestDraft)` asks to replace an untouched, outdated form.
  */
-export function useInvoiceForm(draft, { onMissingDetails }) {
+export function useInvoiceForm(
+  draft,
+  { latestDraft, onReload, onMissingDetails },
+) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const activeCompany = useCompany();
   const { saveRecord } = useDraftWrites();
   const sendInvoice = useSendInvoice();
-  const versionRef = useRef(draft.version);
+  const [savedDraft, setSavedDraft] = useState(draft.version ? draft : null);
 
   async function saveDraft(values) {
     const { recipient } = form.values;
@@ -33,12 +38,12 @@ export function useInvoiceForm(draft, { onMissingDetails }) {
       ...values,
       ...calculateInvoiceTotals(values.lines),
       id: draft.id,
-      version: versionRef.current,
+      version: savedDraft?.version,
       status: 'draft',
       recipient,
       customerName: recipient.name,
     });
-    versionRef.current = result.record.version;
+    setSavedDraft(result.record);
     form.markSaved();
     return result;
   }
@@ -55,34 +60,62 @@ export function useInvoiceForm(draft, { onMissingDetails }) {
         message: `Invoice ${draft.id} cannot be sent: ${code}`,
       });
     }
-    const { isSynced } = await saveDraft(values);
+    const { record, isSynced } = await saveDraft(values);
     if (!isSynced) {
       throw createOfflineError(
         `Draft ${draft.id} is queued and cannot be sent yet`,
       );
     }
-    return sendInvoice.mutateAsync(draft.id);
+    return sendInvoice.mutateAsync(record);
   }
+
+  const successHandlers = {
+    save(result) {
+      showSavedToast(t, result, t('invoices.draftSaved'));
+      navigation.goBack();
+    },
+    send({ number, recipient }) {
+      showToast(t('invoices.sentTo', { number, email: recipient.email }));
+      navigation.replace('InvoiceDetail', { invoiceId: draft.id });
+    },
+    preview({ isSynced }) {
+      // The editor stays open, so later changes must ask before they are discarded.
+      form.canLeaveRef.current = false;
+      if (isSynced) {
+        navigation.push(
+          'FilePreview',
+          getInvoiceFile(
+            activeCompany.id,
+            draft.id,
+            t('invoices.statuses.draft'),
+          ),
+        );
+      } else {
+        navigation.push('InvoiceDetail', {
+          invoiceId: draft.id,
+          isPreview: true,
+        });
+      }
+    },
+  };
 
   const form = useForm({
     schema: invoiceSchema,
     initialValues: draft,
-    onSubmit: (values, { shouldSend, company = activeCompany }) =>
-      shouldSend ? saveAndSend(values, company) : saveDraft(values),
-    onSuccess: (result, { shouldSend }) => {
-      if (shouldSend) {
-        showToast(
-          t('invoices.sentTo', {
-            number: result.number,
-            email: result.recipient.email,
-          }),
-        );
-        navigation.replace('InvoiceDetail', { invoiceId: draft.id });
-      } else {
-        showSavedToast(t, result, t('invoices.draftSaved'));
-        navigation.goBack();
-      }
-    },
+    onSubmit: (values, { action, company = activeCompany }) =>
+      action === 'send' ? saveAndSend(values, company) : saveDraft(values),
+    onSuccess: (result, { action }) => successHandlers[action](result),
   });
-  return form;
+
+  const shouldReload =
+    latestDraft?.version > savedDraft?.version &&
+    !form.isDirty &&
+    !form.isSubmitting;
+  useEffect(() => {
+    if (shouldReload) {
+      onReload(latestDraft);
+    }
+  }, [shouldReload, latestDraft, onReload]);
+
+  return { ...form, savedDraft };
 }
