@@ -50,3 +50,37 @@ test('asks before leaving a changed invoice', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('fills in the price of a suggested item', async () => {
+  await openEditorWithCustomer();
+  await press('Add an item');
+
+  await press(/Monthly design retainer/);
+
+  expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('12000.00');
+});
+
+test('asks before leaving changes that were made after a preview', async () => {
+  await openEditorWithCustomer();
+  await press('Preview');
+  await screen.findByText('Draft.pdf');
+  await press('Go back');
+  await press('14 days', 'radio');
+
+  await press('Go back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('explains that a company in formation cannot send invoices yet', async () => {
+  const phone = await createSignedInPhone({
+    company: { status: 'in_formation', licenceExpiry: null },
+  });
+  phone.start();
+
+  await press('Invoices', 'tab');
+
+  expect(
+    await screen.findByText(/once your licence is issued/),
+  ).toBeOnTheScreen();
+});
