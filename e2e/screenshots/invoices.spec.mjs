@@ -43,7 +43,7 @@ test('invoice actions', async ({ phone, backend, t, capture }) => {
   await phone.pressText(t('invoices.actions.void'));
   await phone.getText(t('invoices.void.taxMessage')).waitFor();
   await capture('invoice-void');
-  await phone.press(t('common.cancel'));
+  await phone.press(t('invoices.void.keep'));
   await phone.press(t('invoices.more'));
   await phone.pressText(t('invoices.actions.credit'));
   await phone.fill(t('invoices.creditNote.lineAmount'), '1000');
@@ -54,7 +54,11 @@ test('invoice actions', async ({ phone, backend, t, capture }) => {
 test('invoice history', async ({ phone, backend, t, capture }) => {
   const owner = await backend.createOwner();
   const { currentDate } = backend;
+  const customer = await createCustomer(owner, {
+    email: 'accounts@falcon.example',
+  });
   const invoice = await createSentInvoice(owner, {
+    customerId: customer.id,
     issueDate: currentDate,
     dueDate: currentDate,
     unitPrice: '12000.00',
@@ -80,7 +84,7 @@ test('customers', async ({ phone, backend, t, capture }) => {
   await phone.openTab(t('invoices.title'));
   await phone.press(t('customers.title'));
   await capture('customers');
-  await phone.pressText('payables@harbour.example');
+  await phone.pressText('accounts@falcon.example');
   await capture('customer-detail');
   await phone.press(t('customers.delete'));
   await capture('customer-delete-refused');

@@ -12,6 +12,7 @@ export default function ListRow({
   title,
   subtitle,
   subtitleColor,
+  subtitleLineCount,
   icon,
   tone,
   leading,
@@ -30,7 +31,12 @@ export default function ListRow({
       <View style={layout.fill}>
         <AppText weight="bold">{title}</AppText>
         {subtitle ? (
-          <AppText variant="caption" secondary color={subtitleColor}>
+          <AppText
+            variant="caption"
+            secondary
+            color={subtitleColor}
+            numberOfLines={subtitleLineCount}
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -11,6 +11,7 @@ export default function CustomerRow({ customer, ...props }) {
       leading={<Avatar name={customer.name} />}
       title={customer.name}
       subtitle={customer.email}
+      subtitleLineCount={1}
       trailing={trailing}
       {...props}
     />

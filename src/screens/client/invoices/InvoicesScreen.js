@@ -13,7 +13,6 @@ import { useSearch } from '../../../hooks/useSearch';
 import { useIsOwner } from '../../../hooks/useSession';
 import FormationNotice from './FormationNotice';
 import InvoiceCard from './InvoiceCard';
-import InvoiceExportButton from './InvoiceExportButton';
 
 function InvoicesEmptyState({ status, search }) {
   const { t } = useTranslation();
@@ -67,7 +66,6 @@ export default function InvoicesScreen({ navigation }) {
       title={t('invoices.title')}
       trailing={
         <>
-          <InvoiceExportButton />
           <Button
             isCompact
             variant="secondary"

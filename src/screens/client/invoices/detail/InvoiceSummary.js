@@ -26,7 +26,7 @@ function getHeadline({ status, balance, total }) {
 
 export default function InvoiceSummary({ invoice }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatShortDate } = useFormat();
   const { labelKey, amount } = getHeadline(invoice);
   return (
     <SummaryCard
@@ -36,8 +36,8 @@ export default function InvoiceSummary({ invoice }) {
     >
       <AppText variant="caption" color={colors.inverseTextSecondary}>
         {t('invoices.dates', {
-          issueDate: formatDate(invoice.issueDate),
-          dueDate: formatDate(invoice.dueDate),
+          issueDate: formatShortDate(invoice.issueDate),
+          dueDate: formatShortDate(invoice.dueDate),
         })}
       </AppText>
     </SummaryCard>

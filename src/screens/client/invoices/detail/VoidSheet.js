@@ -27,7 +27,7 @@ export default function VoidSheet({ invoice, onClose }) {
       title={t('invoices.void.title', { number })}
       submitLabel={t('invoices.actions.void')}
       submitVariant="danger"
-      secondaryAction={{ label: t('common.cancel'), onPress: onClose }}
+      secondaryAction={{ label: t('invoices.void.keep'), onPress: onClose }}
       onClose={onClose}
     >
       <AppText secondary>

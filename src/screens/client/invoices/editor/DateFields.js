@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween } from '@marsa/domain/dates';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Chips from '../../../../components/Chips';
 import DateField from '../../../../components/form/DateField';
 import { useFormContext } from '../../../../components/form/FormContext';
@@ -23,17 +23,17 @@ export default function DateFields() {
     });
   return (
     <>
-      <View style={layout.fieldRow}>
+      <View style={[layout.fieldRow, styles.dates]}>
         <DateField
           name="issueDate"
           label={t('invoices.issueDate')}
           onChange={changeIssueDate}
-          style={layout.fill}
+          style={styles.date}
         />
         <DateField
           name="dueDate"
           label={t('invoices.dueDate')}
-          style={layout.fill}
+          style={styles.date}
         />
       </View>
       <Chips
@@ -56,3 +56,8 @@ export default function DateFields() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  dates: { flexWrap: 'wrap' },
+  date: { flexGrow: 1, flexBasis: 136 },
+});
