@@ -18,6 +18,7 @@ const SUMMARY_COLUMNS = sql`
   (SELECT max(date) FROM payments WHERE invoice_id = invoices.id AND reversed_at IS NULL) AS last_payment_date`;
 
 const SUGGESTION_LIMIT = 100;
+const TRIGRAM_LENGTH = 3;
 
 const IS_UNPAID = sql`settlement_status IN ('sent', 'partially_paid')`;
 
@@ -82,8 +83,11 @@ async function buildSearchCondition(database, companyId, search) {
     database,
     sql`SELECT id FROM customers WHERE company_id = ${companyId} AND NOT is_deleted AND name ILIKE ${namePattern}`,
   );
-  return sql`(number ILIKE ${numberPattern} OR recipient->>'name' ILIKE ${namePattern}
-    OR customer_id = ANY(${customers.map(({ id }) => id)}))`;
+  // The trigram index cannot serve shorter text, which would scan every invoice when nothing matches.
+  const isIndexed = search.length >= TRIGRAM_LENGTH;
+  return sql`(customer_id = ANY(${customers.map(({ id }) => id)})
+    ${isIndexed || /^(#?\d+|in?)$/i.test(normalizeDigits(search)) ? sql`OR number ILIKE ${numberPattern}` : empty}
+    ${isIndexed ? sql`OR recipient->>'name' ILIKE ${namePattern}` : empty})`;
 }
 
 export async function listInvoices(

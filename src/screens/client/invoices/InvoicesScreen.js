@@ -11,6 +11,7 @@ import Tabs from '../../../components/Tabs';
 import { useInvoices } from '../../../hooks/useInvoices';
 import { useSearch } from '../../../hooks/useSearch';
 import { useIsOwner } from '../../../hooks/useSession';
+import ExportButton from '../books/ExportButton';
 import FormationNotice from './FormationNotice';
 import InvoiceCard from './InvoiceCard';
 
@@ -66,6 +67,7 @@ export default function InvoicesScreen({ navigation }) {
       title={t('invoices.title')}
       trailing={
         <>
+          <ExportButton name="invoices" query={{ status, search }} />
           <Button
             isCompact
             variant="secondary"
