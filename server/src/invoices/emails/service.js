@@ -1,3 +1,4 @@
+import { listInvoiceActions } from '@marsa/domain/invoiceActions';
 import { getInvoiceStatus } from '@marsa/domain/invoices';
 import { runWithCompanyLock } from '../../companies/lock.js';
 import { createRuleError, requireFound } from '../../http/errors.js';
@@ -22,11 +23,12 @@ async function hasReminderOn(client, invoice, date) {
 /** Returns the code of the first rule that blocks an e-mail of `kind`, or null. */
 async function getEmailErrorCode(client, invoice, kind, currentDate) {
   const status = getInvoiceStatus(invoice, currentDate);
+  const actions = listInvoiceActions({ ...invoice, status });
   const isReminder = kind === 'reminder';
   const rules = {
     email_for_draft: status === 'draft',
-    email_for_void_invoice: status === 'void',
-    reminder_not_overdue: isReminder && status !== 'overdue',
+    email_for_void_invoice: !actions.includes('resend'),
+    reminder_not_overdue: isReminder && !actions.includes('remind'),
     reminder_already_sent:
       isReminder && (await hasReminderOn(client, invoice, currentDate)),
   };
