@@ -1,33 +1,5 @@
 import { expect, test } from '../support/fixtures.mjs';
-
-async function fillShareholder(phone, fullName, share) {
-  await phone.fill('Full name, as in the passport', fullName);
-  await phone.select('Nationality', 'Jordan', { isSearchable: true });
-  await phone.fill('Share', share);
-}
-
-async function fillSetupForm(phone, shares) {
-  await phone.press('Start request');
-  await phone.select('Free zone', 'DMCC');
-  await phone.select('Legal form', 'FZCO');
-  await fillCompanySteps(phone, shares);
-}
-
-async function fillCompanySteps(phone, [firstShare, secondShare]) {
-  await phone.press('Continue');
-  await phone.fill('First choice', 'Dune Signal');
-  await phone.fill('Second choice', 'Dune Works');
-  await phone.fill('Third choice', 'Dune Systems');
-  await phone.press('Continue');
-  await phone.select('Add an activity', 'Software development', {
-    isSearchable: true,
-  });
-  await phone.press('Continue');
-  await fillShareholder(phone, 'Layla Mansour', firstShare);
-  await phone.press('Add a shareholder');
-  await fillShareholder(phone, 'Arjun Mehta', secondShare);
-  await phone.press('Continue');
-}
+import { fillCompanySteps, fillSetupForm } from '../support/setupForm.mjs';
 
 async function openSetupFormFromHome(phone, backend) {
   await phone.open(await backend.createOwner());

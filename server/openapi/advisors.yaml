@@ -137,6 +137,7 @@ schemas:
         required: [companyName]
         properties:
           companyName: { type: string }
+          unreadMessageCount: { type: integer }
   QueueCounts:
     type: object
     required: [myTurn, withClient, withAuthority, unassigned]

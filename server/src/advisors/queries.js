@@ -49,7 +49,11 @@ export async function listQueueCases(
   const rows = await queryRows(
     database,
     sql`
-    SELECT ${CASE_COLUMNS}, legal_name AS company_name, ARRAY[number::text] AS sort_key
+    SELECT ${CASE_COLUMNS}, legal_name AS company_name,
+      (SELECT count(*)::int FROM messages
+        WHERE messages.company_id = cases.company_id AND thread_id = cases.id
+          AND sender_role = 'client' AND read_at IS NULL) AS unread_message_count,
+      ARRAY[number::text] AS sort_key
     FROM cases JOIN companies ON companies.id = company_id
     WHERE assigned_advisor_id = ${advisorId}
       ${queue ? sql`AND ${QUEUE_CONDITIONS[queue]}` : empty}

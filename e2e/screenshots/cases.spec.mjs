@@ -1,0 +1,118 @@
+import { scopeToCompany } from '../../server/dev/actors.js';
+import {
+  advanceCase,
+  changeStage,
+  completeCase,
+} from '../../server/dev/caseActions.js';
+import { buildSetupRequest } from '../../server/test/support/cases.js';
+import { PDF_FILE } from '../../server/test/support/files.js';
+import { readBody } from '../support/backend.mjs';
+import { buildPdf } from '../support/cases.mjs';
+import { test } from '../support/screenshotFixtures.mjs';
+
+const scrollTo = (phone, text) =>
+  phone.getText(text).evaluate(element => element.scrollIntoView());
+
+async function startFormation(backend) {
+  const client = await backend.createUser();
+  const request = buildSetupRequest();
+  request.formData.tradeNames[0] = 'Oryx Studio';
+  const serviceCase = await readBody(client.post('/formations', request));
+  const company = { id: serviceCase.companyId };
+  return {
+    serviceCase,
+    owner: scopeToCompany(client, company),
+    advisor: scopeToCompany(await backend.getSeededAdvisor(), company),
+  };
+}
+
+test("client's visa case", async ({ phone, backend, t, capture }) => {
+  await phone.open(await backend.getSeededOwner());
+  await scrollTo(phone, t('home.openCases'));
+  await capture('home-open-cases');
+  await phone.pressText(t('visaTypes.employment.title'));
+  await capture('case-visa');
+  await scrollTo(phone, t('cases.visaSteps.title'));
+  await capture('case-visa-steps');
+  await phone.page.route('**/documents/*/file', route => route.abort());
+  await phone.press(
+    `${t('caseDocuments.upload')}: ${t('documentKinds.passport')}`,
+  );
+  await phone.attachFile(buildPdf('passport.pdf'));
+  await phone.getControl(t('common.tryAgain')).waitFor();
+  await capture('case-upload-failed');
+  await phone.pressText(t('caseDocuments.reuse'));
+  await capture('case-reuse');
+});
+
+test('formation', async ({ phone, backend, t, capture }) => {
+  const { owner, advisor, serviceCase } = await startFormation(backend);
+  await phone.open(owner);
+  await capture('home-formation');
+  await phone.pressText(t('services.types.free_zone_setup.title'));
+  await phone.press(t('cases.cancel.action'));
+  await capture('case-cancel');
+  await advanceCase(advisor, serviceCase, 'with_authority');
+  await changeStage(advisor, serviceCase, 'rejected', {
+    note: 'All three trade names are taken. Please propose new ones.',
+  });
+  await phone.open(owner);
+  await capture('home-formation-rejected');
+  await phone.pressText(t('services.types.free_zone_setup.title'));
+  await capture('case-rejected');
+});
+
+test('completed case', async ({ phone, backend, t, capture }) => {
+  const { owner, advisor, serviceCase } = await startFormation(backend);
+  await phone.open(owner);
+  await phone.pressText(t('services.types.free_zone_setup.title'));
+  const licence = {
+    legalName: 'Oryx Studio FZCO',
+    licenceNo: 'DMCC-90412',
+    licenceIssueDate: backend.currentDate,
+    licenceExpiry: '2099-01-01',
+  };
+  await readBody(completeCase(advisor, serviceCase, licence, PDF_FILE));
+  await phone.getText(t('cases.result')).waitFor();
+  await capture('case-completed');
+});
+
+test("advisor's queue", async ({ phone, backend, t, capture }) => {
+  await phone.open(await backend.getSeededAdvisor());
+  await capture('advisor-queue');
+  await phone.openTab(t('advisor.queues.unassigned.title'));
+  await capture('advisor-unassigned-empty');
+  await phone.press(t('advisor.clients'));
+  await capture('advisor-clients');
+  await phone.pressText('Dune Coffee LLC');
+  await capture('advisor-client');
+  await phone.pressText(t('advisor.handOver'));
+  await capture('advisor-hand-over');
+});
+
+test("advisor's review", async ({ phone, backend, t, capture }) => {
+  await phone.open(await backend.getSeededAdvisor());
+  await phone.pressText('Palm Studio FZCO · Sandline Labs');
+  await capture('advisor-case');
+  await scrollTo(phone, t('caseDocuments.title'));
+  await capture('advisor-case-documents');
+  await phone.press(t('caseDocuments.request'));
+  await capture('advisor-request-document');
+  await phone.press(t('common.close'));
+  await phone.press(t('advisor.more'));
+  await capture('advisor-stages');
+  await phone.pressText(t('advisor.moves.rejected.action'));
+  await phone.press(t('advisor.moves.rejected.action'));
+  await capture('advisor-reject-invalid');
+});
+
+test("advisor's result form", async ({ phone, backend, t, capture }) => {
+  await phone.open(await backend.getSeededAdvisor());
+  await phone.pressText('Creek Logistics LLC · Elena Petrova');
+  await scrollTo(phone, t('cases.visaSteps.title'));
+  await capture('advisor-visa-steps');
+  await phone.press(t('advisor.moves.completed.action'));
+  await phone.getControl(t('caseDocuments.attach')).waitFor();
+  await phone.press(t('advisor.moves.completed.action'));
+  await capture('advisor-result-invalid');
+});
