@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   indented: { paddingEnd: CHEVRON_SIZE + spacing.xs },
-  value: { flexShrink: 1, alignItems: 'flex-end' },
+  value: { flexShrink: 1, marginStart: 'auto', alignItems: 'flex-end' },
   text: { flexShrink: 1 },
 });

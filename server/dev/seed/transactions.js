@@ -1,6 +1,9 @@
 import { addDays, listMonthStarts } from '@marsa/domain/dates';
 import { calculateVatInGross } from '@marsa/domain/vat';
 import { readBody } from '../actors.js';
+import { attachSampleReceipt } from './receipts.js';
+
+const RECEIPT_DELAY_DAYS = 30;
 
 const withVat = amount => ({ amount, vatAmount: calculateVatInGross(amount) });
 
@@ -83,8 +86,19 @@ export async function seedTransactions({
     ({ date }) => date <= currentDate,
   )) {
     setDate(transaction.date);
-    await readBody(
+    const savedTransaction = await readBody(
       owner.post('/transactions', { direction: 'expense', ...transaction }),
     );
+    // Recent bills other than the rent have no receipt yet, so the VAT return has something to warn of.
+    const isReceiptAvailable =
+      transaction.category === 'rent' ||
+      transaction.date < addDays(currentDate, -RECEIPT_DELAY_DAYS);
+    if (
+      transaction.vatAmount &&
+      transaction.counterparty &&
+      isReceiptAvailable
+    ) {
+      await attachSampleReceipt(owner, savedTransaction);
+    }
   }
 }

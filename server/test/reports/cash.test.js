@@ -108,3 +108,29 @@ test("lists an age group's invoices with their remaining balance", async () => {
     [['INV-0002', 10, '100.00']],
   );
 });
+
+test('deducts VAT, customer credit and corporate tax from available cash', async () => {
+  const owner = await server.createOwner();
+  await postPaidEvent(
+    server,
+    await createSentInvoice(owner, { unitPrice: '4000000' }),
+    '4200400.00',
+  );
+
+  assert.deepEqual(await readBody(owner.get('/reports/cash-position')), {
+    cash: '4200400.00',
+    vatOwed: '200000.00',
+    customerCredit: '400.00',
+    unpaidCorporateTax: '326250.00',
+    availableCash: '3673750.00',
+  });
+});
+
+test('does not count a VAT refund that is still due as available cash', async () => {
+  const owner = await server.createOwner();
+  await createTransaction(owner, { amount: '420', vatAmount: '20' });
+
+  const { availableCash } = await readBody(owner.get('/reports/cash-position'));
+
+  assert.equal(availableCash, '-420.00');
+});

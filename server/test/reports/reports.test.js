@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getPresetPeriods } from '@marsa/domain/periods';
+import { createSentInvoice, voidInvoice } from '../support/invoices.js';
 import {
   createTransaction,
   getAccountBalances,
@@ -109,4 +110,27 @@ test('ends a financial year on 31 May', async () => {
   );
 
   assert.equal(report.revenue, '700.00');
+});
+
+test('keeps a voided invoice in receivables until the day of the void', async () => {
+  const owner = await server.createOwner();
+  server.setDate('2027-02-03');
+  const invoice = await createSentInvoice(owner, {
+    issueDate: '2027-02-03',
+    unitPrice: '2000',
+  });
+  server.setDate('2027-02-09');
+
+  await voidInvoice(owner, invoice, {});
+
+  const openBalances = {
+    receivables: '2100.00',
+    vat: '100.00',
+    retained_profit: '2000.00',
+  };
+  const dates = ['2027-02-02', '2027-02-03', '2027-02-08', '2027-02-09'];
+  assert.deepEqual(
+    await Promise.all(dates.map(date => getAccountBalances(owner, date))),
+    [{}, openBalances, openBalances, {}],
+  );
 });

@@ -9,7 +9,7 @@ import AppText from '../AppText';
 import { formatTick, listTicks } from './ticks';
 
 const PLOT_HEIGHT = 132;
-const AXIS_WIDTH = 40;
+const AXIS_WIDTH = 46;
 const MAX_BAR_WIDTH = 36;
 const BAR_GAP = 2;
 const MIN_LABEL_WIDTH = 42;

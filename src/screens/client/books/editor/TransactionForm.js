@@ -1,5 +1,6 @@
 import { canCarryVat, listTaxTreatments } from '@marsa/domain/transactions';
 import { useTranslation } from 'react-i18next';
+import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import ChipsField from '../../../../components/form/ChipsField';
 import DateField from '../../../../components/form/DateField';
@@ -7,7 +8,6 @@ import FormScreen from '../../../../components/form/FormScreen';
 import SelectField from '../../../../components/form/SelectField';
 import TextField from '../../../../components/form/TextField';
 import IconButton from '../../../../components/IconButton';
-import Button from '../../../../components/Button';
 import Notice from '../../../../components/Notice';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import { useSheet } from '../../../../hooks/useSheet';

@@ -22,6 +22,8 @@ export default function LedgerTab({ ledgerFilter }) {
   const refreshProps = useRefresh(() =>
     Promise.all([transactions.refetch(), cashPosition.refetch()]),
   );
+  const hasNoMatches =
+    ledgerFilter.isActive && transactions.items?.length === 0;
   const isLedgerEmpty =
     !ledgerFilter.isActive && transactions.items?.length === 0;
 
@@ -67,7 +69,7 @@ export default function LedgerTab({ ledgerFilter }) {
         empty={empty}
         {...refreshProps}
       />
-      {isOwner && (
+      {isOwner && !hasNoMatches && (
         <FloatingButton
           label={t('books.addTransaction')}
           onPress={() => navigation.navigate('TransactionEditor')}

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCashFlow } from '../../../../hooks/useReports';
 import { colors } from '../../../../styles/colors';
+import { getCurrentDate } from '../../../../utils/currentDate';
 import { usePeriodText } from '../periods/usePeriodText';
 import CashFlowMonths from './CashFlowMonths';
 import ReportChartCard from './ReportChartCard';
@@ -27,6 +28,7 @@ export default function CashFlowReport({ period, periodButton }) {
             label={t('reports.rows.net_cash_flow')}
             amount={report.netCashFlow}
             previousAmount={previousReport?.netCashFlow}
+            isInProgress={period.endDate >= getCurrentDate()}
             periodButton={periodButton}
             series={[
               { label: t('reports.sections.income'), color: colors.primary },

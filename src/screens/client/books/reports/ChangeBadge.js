@@ -12,7 +12,7 @@ import Badge from '../../../../components/Badge';
 const MAX_PERCENT = 999;
 
 /** The change from `previousAmount` in percent. There is none when that is zero or unknown. */
-export default function ChangeBadge({ amount, previousAmount }) {
+export default function ChangeBadge({ amount, previousAmount, isInProgress }) {
   const { t } = useTranslation();
   if (!previousAmount || isZeroAmount(previousAmount)) {
     return null;
@@ -27,9 +27,15 @@ export default function ChangeBadge({ amount, previousAmount }) {
   if (percent === 0 || Math.abs(percent) > MAX_PERCENT) {
     return null;
   }
-  return percent > 0 ? (
-    <Badge tone="success" label={t('reports.increase', { percent })} />
+  const [textKey, tone] =
+    percent > 0
+      ? ['reports.increase', 'success']
+      : ['reports.decrease', 'danger'];
+  const change = t(textKey, { percent: Math.abs(percent) });
+  // Part of a period against a whole one is neither good nor bad news yet.
+  return isInProgress ? (
+    <Badge label={t('reports.changeSoFar', { change })} />
   ) : (
-    <Badge tone="danger" label={t('reports.decrease', { percent: -percent })} />
+    <Badge tone={tone} label={change} />
   );
 }

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProfitAndLoss } from '../../../../hooks/useReports';
 import { colors } from '../../../../styles/colors';
+import { getCurrentDate } from '../../../../utils/currentDate';
 import { usePeriodText } from '../periods/usePeriodText';
 import ReportChartCard from './ReportChartCard';
 import ReportTable from './ReportTable';
@@ -26,6 +27,7 @@ export default function ProfitAndLossReport({ period, periodButton }) {
             label={t('reports.rows.net_profit')}
             amount={report.netProfit}
             previousAmount={previousReport?.netProfit}
+            isInProgress={period.endDate >= getCurrentDate()}
             periodButton={periodButton}
             series={[
               { label: t('reports.rows.revenue'), color: colors.primary },
