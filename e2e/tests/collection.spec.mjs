@@ -145,6 +145,40 @@ test('a draft can be sent after its preview', async ({ phone, backend }) => {
   await expect(phone.getControl('INV-0002', 'heading')).toBeVisible();
 });
 
+test('a draft can be previewed offline', async ({ phone, backend }) => {
+  const { owner } = await createOwnerWithInvoice(backend);
+  await openFirstInvoice(phone, owner);
+  await phone.press('Duplicate');
+  await phone.page.context().setOffline(true);
+
+  await phone.press('Preview');
+
+  await expect(phone.getControl('Preview', 'heading')).toBeVisible();
+  await expect(phone.getValueRow('Total', 'AED 1,050.00')).toBeVisible();
+});
+
+test('a draft that the server refused opens with the reason', async ({
+  phone,
+  backend,
+}) => {
+  const owner = await backend.createOwner();
+  const customer = await createCustomer(owner);
+  await openInvoices(phone, owner);
+  await phone.press('New invoice');
+  await phone.press('Choose a customer');
+  await phone.pressText(customer.email);
+  await phone.page.context().setOffline(true);
+  await phone.press('Save draft');
+  await owner.delete(`/customers/${customer.id}`);
+  await phone.page.context().setOffline(false);
+
+  await phone.press(/Falcon Events.*Needs attention/);
+
+  await expect(
+    phone.getText(/couldn't sync\. This customer was deleted/),
+  ).toBeVisible();
+});
+
 test('a deleted draft leaves the list', async ({ phone, backend }) => {
   const owner = await backend.createOwner();
   await createDraft(owner);

@@ -35,6 +35,7 @@ export default function CustomersScreen({ navigation }) {
               onPress={() =>
                 navigation.navigate('CustomerDetail', {
                   customerId: customer.id,
+                  listedCustomer: customer,
                 })
               }
             />

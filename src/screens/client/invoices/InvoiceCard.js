@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import { useFormat } from '../../../hooks/useFormat';
+import { useInvoice } from '../../../hooks/useInvoices';
 import { useIsOwner } from '../../../hooks/useSession';
 import { layout } from '../../../styles/layout';
 import { getCurrentDate } from '../../../utils/currentDate';
@@ -42,10 +43,11 @@ function InvoiceCard({ invoice }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isDraft = invoice.status === 'draft';
+  // Caches a listed draft's lines, so that it can be edited offline.
+  useInvoice(isDraft ? invoice.id : undefined);
   const screenName =
-    useIsOwner() && invoice.status === 'draft'
-      ? 'InvoiceEditor'
-      : 'InvoiceDetail';
+    useIsOwner() && isDraft ? 'InvoiceEditor' : 'InvoiceDetail';
   return (
     <Card
       onPress={() => navigation.push(screenName, { invoiceId: invoice.id })}
