@@ -51,6 +51,8 @@ export function createTestPlatform(overrides) {
     },
     storage: createMemoryStorage(),
     connectivity: createConnectivity(),
+    // The socket stays silent until a test calls its `onmessage`.
+    openSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })),
     applyLayoutDirection: jest.fn(),
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     files: createTestFiles(),

@@ -35,6 +35,7 @@ export const browserPlatform = {
     getAllKeys: async () => Object.keys(localStorage),
   },
   connectivity: { subscribe: subscribeToConnectivity },
+  openSocket: url => new WebSocket(url),
   applyLayoutDirection(isRtl) {
     const direction = isRtl ? 'rtl' : 'ltr';
     if (direction !== getLayoutDirection()) {

@@ -8,6 +8,7 @@ import {
 } from '../../server/dev/actors.js';
 import { TEST_LOGINS } from '../../server/dev/seed/index.js';
 import { createClock } from '../../server/src/adapters/clock.js';
+import { findUser } from '../../server/src/auth/queries.js';
 import { createPool } from '../../server/src/database/pool.js';
 
 const supertest = createRequire(new URL('../../server/', import.meta.url))(
@@ -68,6 +69,12 @@ export function createBackend() {
     },
 
     getSeededAdvisor: () => createUser({ email: TEST_LOGINS.advisor }),
+
+    /** Returns an existing user with a new session. */
+    async getUser(userId) {
+      const { email } = await findUser(dependencies.pool, userId);
+      return createUser({ email });
+    },
 
     /** Waits for an e-mail to `address` whose text matches `pattern`, and returns the match. */
     async waitForEmailText(address, pattern) {

@@ -1,28 +1,73 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { colors } from '../styles/colors';
 import { layout } from '../styles/layout';
-import { spacing } from '../styles/spacing';
+import { sizes, spacing } from '../styles/spacing';
 import AppText from './AppText';
 import Icon from './Icon';
+import Touchable from './Touchable';
 
+const countRecords = entries =>
+  new Set(entries.map(({ record }) => record.id)).size;
+
+function describeSyncState(t, { isOnline, isPaused, entries }) {
+  const count = countRecords(entries);
+  const refusedCount = countRecords(entries.filter(entry => entry.error));
+  if (!isOnline) {
+    return {
+      icon: 'cloud-off-outline',
+      text:
+        count > 0 ? t('sync.offlineWithChanges', { count }) : t('sync.offline'),
+    };
+  }
+  if (refusedCount > 0) {
+    return {
+      icon: 'alert-circle-outline',
+      text: t('sync.refusedChanges', { count: refusedCount }),
+      isAlert: true,
+    };
+  }
+  return isPaused && count > 0
+    ? { icon: 'cloud-sync-outline', text: t('sync.waitingChanges', { count }) }
+    : null;
+}
+
+/** Says when the app is offline or a change is stuck, and opens the list of waiting changes. */
 export default function OfflineBanner() {
   const { t } = useTranslation();
-  const isOnline = useSelector(state => state.sync.isOnline);
-  const entryCount = useSelector(state => state.sync.entries.length);
-  if (isOnline) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const syncState = useSelector(state => state.sync);
+  const banner = describeSyncState(t, syncState);
+  const isChangeList = route.name === 'PendingChanges';
+  if (!banner || (isChangeList && syncState.isOnline)) {
     return null;
   }
+  const isPressable = syncState.entries.length > 0 && !isChangeList;
+  const Container = isPressable ? Touchable : View;
   return (
-    <View role="status" style={styles.banner}>
-      <Icon name="cloud-off-outline" size={18} color={colors.inverseText} />
+    <Container
+      role={isPressable ? 'button' : 'status'}
+      aria-live="polite"
+      {...(isPressable && {
+        onPress: () => navigation.navigate('PendingChanges'),
+      })}
+      style={[
+        styles.banner,
+        isPressable && styles.pressable,
+        banner.isAlert && styles.alert,
+      ]}
+    >
+      <Icon name={banner.icon} size={18} color={colors.inverseText} />
       <AppText variant="caption" color={colors.inverseText} style={layout.fill}>
-        {entryCount > 0
-          ? t('sync.offlineWithChanges', { count: entryCount })
-          : t('sync.offline')}
+        {banner.text}
       </AppText>
-    </View>
+      {isPressable && (
+        <Icon name="chevron-right" size={18} color={colors.inverseText} />
+      )}
+    </Container>
   );
 }
 
@@ -35,4 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     backgroundColor: colors.inverseSurface,
   },
+  pressable: { minHeight: sizes.touchTarget },
+  alert: { backgroundColor: colors.danger },
 });

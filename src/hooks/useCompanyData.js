@@ -19,13 +19,17 @@ export function useCompanyQuery(key, request, parameter, options) {
   });
 }
 
+export const buildPagedOptions = (queryKey, requestPage) => ({
+  queryKey,
+  queryFn: ({ pageParam }) => requestPage(pageParam ?? undefined),
+  initialPageParam: null,
+  getNextPageParam: page => page.nextCursor,
+});
+
 /** Pages through `requestPage(cursor)`. The result is an infinite query with all loaded `items`. */
 export function usePagedQuery(queryKey, requestPage, options) {
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => requestPage(pageParam ?? undefined),
-    initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
+    ...buildPagedOptions(queryKey, requestPage),
     ...options,
   });
   const items = useMemo(

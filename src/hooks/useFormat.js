@@ -34,6 +34,16 @@ function createFormatters(t, language) {
     /** "10:30" in UAE time, or another dayjs pattern */
     formatTime: (timestamp, pattern) =>
       formatUaeTime(timestamp, language, pattern),
+    /** "10:30" for a timestamp of the current date, otherwise "11 Jan" */
+    formatRecentTime: timestamp =>
+      getUaeDate(timestamp) === getCurrentDate()
+        ? formatUaeTime(timestamp, language)
+        : formatShortDate(getUaeDate(timestamp)),
+    /** "180 KB" or "2.4 MB" */
+    formatFileSize: sizeBytes =>
+      sizeBytes < 1000 * 1024
+        ? t('files.kilobytes', { size: Math.ceil(sizeBytes / 1024) })
+        : t('files.megabytes', { size: (sizeBytes / 1024 ** 2).toFixed(1) }),
     /** "Oct–Dec 2026" */
     formatMonthRange(startDate, endDate) {
       const endLabel = formatDate(endDate, language, 'MMM YYYY');

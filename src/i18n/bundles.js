@@ -30,10 +30,14 @@ import jurisdictionsAr from './ar/jurisdictions.json';
 import jurisdictionsEn from './en/jurisdictions.json';
 import peopleAr from './ar/people.json';
 import peopleEn from './en/people.json';
+import notificationsAr from './ar/notifications.json';
+import notificationsEn from './en/notifications.json';
 import reportsAr from './ar/reports.json';
 import reportsEn from './en/reports.json';
 import servicesAr from './ar/services.json';
 import servicesEn from './en/services.json';
+import supportAr from './ar/support.json';
+import supportEn from './en/support.json';
 import syncAr from './ar/sync.json';
 import syncEn from './en/sync.json';
 
@@ -55,7 +59,9 @@ export const STRING_BUNDLES = [
   { en: invoicesEn, ar: invoicesAr },
   { en: jurisdictionsEn, ar: jurisdictionsAr },
   { en: peopleEn, ar: peopleAr },
+  { en: notificationsEn, ar: notificationsAr },
   { en: reportsEn, ar: reportsAr },
   { en: servicesEn, ar: servicesAr },
+  { en: supportEn, ar: supportAr },
   { en: syncEn, ar: syncAr },
 ];

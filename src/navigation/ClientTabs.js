@@ -2,6 +2,7 @@ import BooksScreen from '../screens/client/books/BooksScreen';
 import HomeScreen from '../screens/client/home/HomeScreen';
 import InvoicesScreen from '../screens/client/invoices/InvoicesScreen';
 import ServicesScreen from '../screens/client/services/ServicesScreen';
+import { SUPPORT_TAB } from '../screens/common/support/tabs';
 import AppTabs from './AppTabs';
 import CompanyGate from './CompanyGate';
 
@@ -30,6 +31,7 @@ const TABS = [
     icon: 'chart-box-outline',
     component: BooksScreen,
   },
+  SUPPORT_TAB,
 ];
 
 export default function ClientTabs() {

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCompanyId, useIsOwner } from '../hooks/useSession';
 import { calendarScreens } from '../screens/advisor/calendar/screens';
 import { advisorScreens } from '../screens/advisor/screens';
+import { useLiveUpdates } from '../live/useLiveUpdates';
 import { booksScreens } from '../screens/client/books/screens';
 import { companyScreens } from '../screens/client/companies/screens';
 import { customerScreens } from '../screens/client/customers/screens';
@@ -12,6 +13,10 @@ import { appointmentScreens } from '../screens/common/appointments/screens';
 import { caseScreens } from '../screens/common/cases/screens';
 import { fileScreens } from '../screens/common/files/screens';
 import AdvisorTabs from './AdvisorTabs';
+import { notificationScreens } from '../screens/common/notifications/screens';
+import { supportScreens } from '../screens/common/support/screens';
+import { syncScreens } from '../screens/common/sync/screens';
+import { useOfflinePrefetch } from '../sync/useOfflinePrefetch';
 import AppStack from './AppStack';
 import ClientTabs from './ClientTabs';
 
@@ -28,6 +33,10 @@ const SCREENS = {
   ...appointmentScreens,
   ...calendarScreens,
 
+  ...supportScreens,
+  ...notificationScreens,
+  ...syncScreens,
+
   ...customerScreens,
   ...invoiceScreens,
 
@@ -39,6 +48,8 @@ export default function SignedInStack() {
   const companyId = useCompanyId();
   const isOwner = useIsOwner();
   const ownerRouteName = companyId ? 'ClientTabs' : 'CompanyPicker';
+  useLiveUpdates();
+  useOfflinePrefetch();
   // Screens stay mounted behind one another, so returning to one would not refetch it otherwise.
   const refetchStaleQueries = () =>
     queryClient.refetchQueries(

@@ -27,6 +27,7 @@ import { createContext, useContext } from 'react';
  * @property {{ getItem(key: string): Promise<string | null>, setItem(key: string, value: string): Promise<void>,
  *   removeItem(key: string): Promise<void>, getAllKeys(): Promise<string[]> }} storage Not encrypted.
  * @property {{ subscribe(listener: (isOnline: boolean) => void): () => void }} connectivity
+ * @property {(url: string) => WebSocket} openSocket
  * @property {(isRtl: boolean) => void} applyLayoutDirection Restarts the app when the direction changes.
  * @property {import('react').ComponentType<{ title: string, value: string, minDate?: string, maxDate?: string,
  *   onSelect(date: string): void, onClose(): void }>} DatePicker Open while mounted.

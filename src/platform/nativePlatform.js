@@ -24,6 +24,7 @@ export const nativePlatform = {
   tokenStore,
   storage: createAsyncStorage('marsa'),
   connectivity: createConnectivity(apiUrl),
+  openSocket: url => new WebSocket(url),
   applyLayoutDirection,
   files,
   shareText: message => Share.share({ message }),

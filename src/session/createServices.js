@@ -1,6 +1,7 @@
 import { createApiClient } from '../api/client';
 import { createI18n } from '../i18n';
 import { createStore } from '../redux/store';
+import { trackReachability } from '../sync/reachability';
 import { LANGUAGE_KEY } from './storage';
 import { expireSession, restoreSession } from './thunks';
 
@@ -45,5 +46,5 @@ export async function createServices(platform) {
     getToken: () => store.getState().session.token,
     onUnauthorized: () => store.dispatch(expireSession()),
   });
-  return { i18n, store, apiClient };
+  return { i18n, store, apiClient: trackReachability(apiClient, store) };
 }

@@ -4,6 +4,7 @@ import {
   sessionStarted,
   userChanged,
 } from '../redux/slices/sessionSlice';
+import { removeKeptFiles } from '../sync/keptFiles';
 import {
   clearUserStorage,
   getUserKey,
@@ -54,10 +55,12 @@ export const endSession =
   () =>
   async (dispatch, getState, { tokenStore, storage, files }) => {
     const { user } = getState().session;
+    const { entries } = getState().sync;
     dispatch(sessionEnded({ hasExpired: false }));
     await tokenStore.clearToken();
     await storage.removeItem(USER_KEY);
     await clearUserStorage(storage, user.id);
+    await removeKeptFiles(files, entries);
     await files.clearTemporary();
   };
 

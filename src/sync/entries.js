@@ -10,79 +10,145 @@ import { v4 as createUuid } from 'uuid';
  * @property {'create' | 'update' | 'delete'} operation
  * @property {object} record The record as the user saved it. `version` is the version that it replaces.
  * @property {boolean} isAttempted The server may have applied it, so it must be repeated unchanged.
+ * @property {boolean} [isMerged] It holds the input of more than one save.
  * @property {{ status: number, code: string, fields: object }} [error] Set when the server refused it.
  */
 
-function getOperation({ record, isDeletion }) {
-  if (isDeletion) {
-    return 'delete';
-  }
-  return record.version ? 'update' : 'create';
-}
+const GONE_CODES = ['not_found', 'invoice_not_draft'];
+
+/** The record was edited elsewhere. */
+export const isConflict = error => error?.code === 'version_conflict';
+
+/** The record was deleted or sent elsewhere, so no correction can update it. */
+export const isRecordGone = error => GONE_CODES.includes(error?.code);
+
+const isForSameRecord = (left, right) => left.record.id === right.record.id;
 
 /** Returns the version that the server gives the record when it applies `entry`. */
-export function getResultingVersion(entry) {
+function getResultingVersion(entry) {
   return entry.operation === 'create' ? 1 : entry.record.version + 1;
 }
 
-/**
- * Adds a change, merged into the record's last entry when the server has not applied that one.
- * @returns {{ entries: Entry[], entry?: Entry, isMerged: boolean }} No `entry` when nothing is left to send.
- */
-export function addChange(entries, change) {
-  const { resource, companyId, record, isDeletion } = change;
-  const lastEntry = entries.findLast(entry => entry.record.id === record.id);
-  if (!lastEntry || lastEntry.isAttempted) {
-    const version = lastEntry ? getResultingVersion(lastEntry) : record.version;
-    const versionedRecord = { ...record, version };
-    const entry = {
-      id: createUuid(),
-      resource,
-      companyId,
-      record: versionedRecord,
-      operation: getOperation({ record: versionedRecord, isDeletion }),
-      isAttempted: false,
-    };
-    return { entries: [...entries, entry], entry, isMerged: false };
-  }
-  const otherEntries = entries.filter(entry => entry !== lastEntry);
-  if (isDeletion && lastEntry.operation === 'create') {
-    return { entries: otherEntries, isMerged: true };
-  }
-  const mergedRecord = { ...record, version: lastEntry.record.version };
-  const entry = {
-    ...lastEntry,
-    record: mergedRecord,
-    operation: getOperation({ record: mergedRecord, isDeletion }),
-    error: undefined,
-  };
-  // An edited draft may now name a customer that was queued after it, so it moves behind that customer.
-  const mustMove = entries
-    .slice(entries.indexOf(lastEntry))
-    .some(other => other.record.id === record.customerId);
+/** Returns `entry` as an unsent change on top of `version`. Without a version it creates the record. */
+function rebaseEntry(entry, version) {
+  const writeOperation = version ? 'update' : 'create';
   return {
-    entries: mustMove
-      ? [...otherEntries, entry]
-      : entries.map(other => (other === lastEntry ? entry : other)),
-    entry,
-    isMerged: true,
+    ...entry,
+    operation: entry.operation === 'delete' ? 'delete' : writeOperation,
+    record: { ...entry.record, version },
+    isAttempted: false,
+    error: undefined,
   };
 }
 
-/** Returns the oldest entry that is not refused and does not depend on a refused one. */
-export function findNextEntry(entries) {
-  const heldRecordIds = new Set();
-  for (const entry of entries) {
-    if (
-      !entry.error &&
-      !heldRecordIds.has(entry.record.id) &&
-      !heldRecordIds.has(entry.record.customerId)
-    ) {
-      return entry;
-    }
-    heldRecordIds.add(entry.record.id);
+/** Replaces `entry`, which the server has not applied, and all later entries of its record with `laterEntry`. */
+function mergeEntries(entries, entry, laterEntry) {
+  const isCancelled =
+    entry.operation === 'create' && laterEntry.operation === 'delete';
+  const merged = isCancelled
+    ? []
+    : [{ ...rebaseEntry(laterEntry, entry.record.version), isMerged: true }];
+  const index = entries.indexOf(entry);
+  return [
+    ...entries.slice(0, index),
+    ...merged,
+    ...entries.slice(index).filter(other => !isForSameRecord(other, entry)),
+  ];
+}
+
+/** Adds a change as entry `id`, merged with the record's last entry when the server has not applied that one. */
+export function addChange(
+  entries,
+  { id, resource, companyId, record, isDeletion },
+) {
+  const entry = {
+    id,
+    resource,
+    companyId,
+    record,
+    operation: isDeletion ? 'delete' : 'update',
+  };
+  const lastEntry = entries.findLast(other => isForSameRecord(other, entry));
+  if (lastEntry && !lastEntry.isAttempted) {
+    return mergeEntries(entries, lastEntry, entry);
   }
-  return undefined;
+  return [
+    ...entries,
+    rebaseEntry(
+      entry,
+      lastEntry ? getResultingVersion(lastEntry) : record.version,
+    ),
+  ];
+}
+
+/** Removes an entry that the server applied and answered with `record`. */
+export function completeEntry(entries, entry, record) {
+  // A repeated create returns the record as it is now, and rebasing on that could overwrite another device's edit.
+  const shouldRebase = other =>
+    entry.operation === 'update' && isForSameRecord(other, entry);
+  return entries
+    .filter(other => other.id !== entry.id)
+    .map(other =>
+      shouldRebase(other) ? rebaseEntry(other, record.version) : other,
+    );
+}
+
+/** Records a refusal. When the record was saved again meanwhile, that later input is tried in its place. */
+export function refuseEntry(entries, entryId, { status, code, fields }) {
+  const entry = entries.find(({ id }) => id === entryId);
+  const lastEntry =
+    entry && entries.findLast(other => isForSameRecord(other, entry));
+  if (lastEntry !== entry) {
+    return mergeEntries(entries, entry, lastEntry);
+  }
+  return entries.map(other =>
+    other === entry
+      ? { ...entry, isAttempted: false, error: { status, code, fields } }
+      : other,
+  );
+}
+
+/** Queues a refused entry again, on top of the server's current `version`. */
+export function retryEntry(entries, entryId, version) {
+  return entries.map(entry =>
+    entry.id === entryId ? rebaseEntry(entry, version) : entry,
+  );
+}
+
+/** Turns a refused entry into the creation of a new record. Drafts of a customer follow it to its new id. */
+export function recreateEntry(entries, entryId) {
+  const previousId = entries.find(({ id }) => id === entryId)?.record.id;
+  const id = createUuid();
+  return entries.map(entry => {
+    const { record } = entry;
+    if (entry.id === entryId) {
+      return rebaseEntry({ ...entry, record: { ...record, id } }, undefined);
+    }
+    return previousId && record.customerId === previousId && !entry.isAttempted
+      ? rebaseEntry(
+          { ...entry, record: { ...record, customerId: id } },
+          record.version,
+        )
+      : entry;
+  });
+}
+
+/** True for a draft whose customer the server does not have yet. */
+export function isWaitingForCustomer(entries, { record }) {
+  return entries.some(
+    other =>
+      other.operation === 'create' && other.record.id === record.customerId,
+  );
+}
+
+/** Returns the oldest entry that is not refused and waits for no other entry. */
+export function findNextEntry(entries) {
+  return entries.find(
+    entry =>
+      !entry.error &&
+      !isWaitingForCustomer(entries, entry) &&
+      entries.find(other => isForSameRecord(other, entry)) === entry,
+  );
 }
 
 /** Returns the record as screens show it while `entry` is in the queue. */

@@ -12,7 +12,7 @@ export const RESOURCES = {
   transactions: transactionResource,
 };
 
-export function sendEntry(
+export async function sendEntry(
   apiClient,
   { resource, operation, companyId, record },
 ) {

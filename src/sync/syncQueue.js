@@ -1,65 +1,54 @@
+import { v4 as createUuid } from 'uuid';
 import { isTransientError } from '../api/client';
-import { readJson, writeJson } from '../session/storage';
-import { addChange, findNextEntry, getPendingRecord } from './entries';
+import {
+  addChange,
+  completeEntry,
+  findNextEntry,
+  getPendingRecord,
+  isConflict,
+  isRecordGone,
+  recreateEntry,
+  refuseEntry,
+  retryEntry,
+} from './entries';
+import { createEntryStore } from './entryStore';
 
-const FORMAT_VERSION = 1;
 const RETRY_DELAY_MS = 10000;
+
+/** False when the open form still holds all of the entry's input, and can correct it. */
+function shouldKeepRefusedEntry({ isMerged, operation }, error) {
+  return (
+    isMerged ||
+    isConflict(error) ||
+    (operation === 'update' && isRecordGone(error))
+  );
+}
 
 /** The one path for writes that work offline. Sends entries first in, first out, and drops none by itself. */
 export function createSyncQueue({
-  storage,
-  storageKey,
   isOnline,
-  isSessionActive,
   sendEntry,
-  onChange,
   onSynced,
+  onPauseChange,
+  ...storeOptions
 }) {
-  let entries = [];
+  const { isSessionActive } = storeOptions;
+  const entryStore = createEntryStore(storeOptions);
+  const outcomeListeners = new Map();
   let retryTimeoutId;
   let lastFlush = Promise.resolve();
-  let lastUpdate = readJson(storage, storageKey).then(stored =>
-    publishEntries(stored?.entries ?? []),
-  );
-  const outcomeListeners = new Map();
 
-  function publishEntries(nextEntries) {
-    entries = nextEntries;
-    if (isSessionActive()) {
-      onChange(entries);
-    }
-  }
-
-  /** Runs updates one at a time. The entries change only once storage holds them. */
-  function updateEntries(update) {
-    const result = lastUpdate.then(async () => {
-      if (isSessionActive()) {
-        const nextEntries = update(entries);
-        await writeJson(storage, storageKey, {
-          formatVersion: FORMAT_VERSION,
-          entries: nextEntries,
-        });
-        publishEntries(nextEntries);
-      }
-    });
-    lastUpdate = Promise.allSettled([result]);
-    return result;
-  }
-
-  const patchEntry = (id, patch) =>
-    updateEntries(current =>
-      current.map(entry => (entry.id === id ? { ...entry, ...patch } : entry)),
-    );
-  const discardEntry = id =>
-    updateEntries(current => current.filter(entry => entry.id !== id));
-
-  /** Returns false when the queue must pause. */
+  /** Rejects when the queue must pause. */
   async function syncEntry(id) {
-    await patchEntry(id, { isAttempted: true });
-    // Read after the write above, because an edit may have been merged in the meantime.
+    const entries = await entryStore.update(current =>
+      current.map(entry =>
+        entry.id === id ? { ...entry, isAttempted: true } : entry,
+      ),
+    );
+    // A save may have replaced the entry before the update above ran.
     const entry = entries.find(candidate => candidate.id === id);
     if (!entry || !isSessionActive()) {
-      return true;
+      return;
     }
     const { record, error } = await sendEntry(entry).then(
       response => ({ record: response }),
@@ -67,28 +56,21 @@ export function createSyncQueue({
     );
     if (!error) {
       onSynced(entry, record);
-      await discardEntry(id);
+      await entryStore.update(current => completeEntry(current, entry, record));
     } else if (error.status === undefined || isTransientError(error)) {
-      return false;
+      throw error;
     } else {
-      await patchEntry(id, {
-        isAttempted: false,
-        error: { status: error.status, code: error.code, fields: error.fields },
-      });
+      await entryStore.update(current => refuseEntry(current, id, error));
     }
-    outcomeListeners.get(id)?.({ record, error });
-    return true;
+    outcomeListeners.get(id)?.({ entry, record, error });
   }
 
-  /** Returns false when the queue paused. */
   async function syncEntries() {
-    await lastUpdate;
-    while (isOnline() && isSessionActive() && findNextEntry(entries)) {
-      if (!(await syncEntry(findNextEntry(entries).id))) {
-        return false;
-      }
+    let entry = findNextEntry(await entryStore.read());
+    while (entry && isOnline()) {
+      await syncEntry(entry.id);
+      entry = findNextEntry(await entryStore.read());
     }
-    return true;
   }
 
   /** Sends what can be sent, and resolves when the queue is empty, held or paused. */
@@ -96,9 +78,12 @@ export function createSyncQueue({
     lastFlush = lastFlush.then(async () => {
       clearTimeout(retryTimeoutId);
       // A storage failure pauses the queue like a network failure.
-      const isComplete = await syncEntries().catch(() => false);
-      if (!isComplete && isSessionActive()) {
-        retryTimeoutId = setTimeout(flush, RETRY_DELAY_MS);
+      const [{ status }] = await Promise.allSettled([syncEntries()]);
+      if (isSessionActive()) {
+        onPauseChange(status === 'rejected');
+        if (status === 'rejected') {
+          retryTimeoutId = setTimeout(flush, RETRY_DELAY_MS);
+        }
       }
     });
     return lastFlush;
@@ -109,36 +94,56 @@ export function createSyncQueue({
    * @returns {Promise<{ record?: object, isSynced: boolean }>} Rejects with the ApiError of a refusal.
    */
   async function submitChange(change) {
-    let addition;
-    await updateEntries(
-      current => (addition = addChange(current, change)).entries,
-    );
-    const { entry, isMerged } = addition;
-    if (!entry) {
-      return { isSynced: true };
-    }
-    const outcome = await new Promise(resolve => {
-      outcomeListeners.set(entry.id, resolve);
-      flush().then(() => resolve(null));
-    });
-    outcomeListeners.delete(entry.id);
-    if (!outcome) {
-      return { record: getPendingRecord(entry), isSynced: false };
-    }
-    if (outcome.error) {
-      // The open form still holds this input. A merged entry holds earlier input too, and a conflict needs a decision.
-      if (!isMerged && outcome.error.status !== 409) {
-        await discardEntry(entry.id);
+    const id = createUuid();
+    // Registered first, because a flush that is already running can send the entry.
+    const answer = new Promise(resolve => outcomeListeners.set(id, resolve));
+    try {
+      const entries = await entryStore.update(current =>
+        addChange(current, { ...change, id }),
+      );
+      const entry = entries.find(candidate => candidate.id === id);
+      if (!entry) {
+        return { isSynced: true };
+      }
+      const outcome = isOnline() && (await Promise.race([answer, flush()]));
+      if (!outcome) {
+        return { record: getPendingRecord(entry), isSynced: false };
+      }
+      if (!outcome.error) {
+        return { record: outcome.record, isSynced: true };
+      }
+      if (!shouldKeepRefusedEntry(outcome.entry, outcome.error)) {
+        await entryStore.update(current =>
+          current.filter(other => other.id !== id),
+        );
       }
       throw outcome.error;
+    } finally {
+      outcomeListeners.delete(id);
     }
-    return { record: outcome.record, isSynced: true };
+  }
+
+  async function updateAndFlush(getNextEntries) {
+    await entryStore.update(getNextEntries);
+    flush();
   }
 
   return {
+    restore: entryStore.read,
     submitChange,
     discardEntry,
     flush,
     cancelRetry: () => clearTimeout(retryTimeoutId),
+    /** Sends a refused entry again, replacing `version` of its record. */
+    retry: (entryId, version) =>
+      updateAndFlush(current => retryEntry(current, entryId, version)),
+    /** Saves a refused entry as a new record. */
+    recreate: entryId =>
+      updateAndFlush(current => recreateEntry(current, entryId)),
+    /** Removes every entry of a record. */
+    discard: recordId =>
+      updateAndFlush(current =>
+        current.filter(({ record }) => record.id !== recordId),
+      ),
   };
 }

@@ -9,6 +9,7 @@ import { useCompany } from '../../../hooks/useCompanies';
 import { layout } from '../../../styles/layout';
 import { spacing } from '../../../styles/spacing';
 import { getJurisdictionText } from '../../../utils/jurisdictionText';
+import NotificationBell from '../../common/notifications/NotificationBell';
 
 export default function HomeHeader() {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export default function HomeHeader() {
           </AppText>
         </View>
       </Touchable>
+      <NotificationBell />
     </View>
   );
 }

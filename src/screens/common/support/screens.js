@@ -1,0 +1,3 @@
+import ThreadScreen from './ThreadScreen';
+
+export const supportScreens = { Thread: ThreadScreen };

@@ -1,0 +1,3 @@
+import PendingChangesScreen from './PendingChangesScreen';
+
+export const syncScreens = { PendingChanges: PendingChangesScreen };

@@ -1,0 +1,61 @@
+import { COMPANY_LIST_KEY } from '../hooks/queryKeys';
+
+/** The allow-list of queries that reach storage, which is not encrypted. */
+
+const MAX_PAGE_COUNT = 4;
+const LIST_RESOURCES = ['customers', 'invoices', 'transactions'];
+const WHOLE_QUERIES = ['profile', 'unpaidTotals', 'deadlines'];
+const CASE_CARD_FIELDS = [
+  'id',
+  'number',
+  'companyId',
+  'type',
+  'stage',
+  'dueDate',
+  'missingDocumentCount',
+  'unreviewedDocumentCount',
+  'createdAt',
+  'updatedAt',
+];
+
+/** Leaves out the form data, the person and the result. */
+const redactCase = serviceCase => ({
+  ...Object.fromEntries(
+    CASE_CARD_FIELDS.map(name => [name, serviceCase[name]]),
+  ),
+  formData: {},
+});
+
+function limitPages(data, mapItem = item => item) {
+  return data.pages
+    ? {
+        pages: data.pages
+          .slice(0, MAX_PAGE_COUNT)
+          .map(page => ({ ...page, items: page.items.map(mapItem) })),
+        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+      }
+    : data;
+}
+
+/** Returns the part of a query's `data` that may be stored, or undefined. */
+export function selectPersistedData(queryKey, data) {
+  const [scope, , resource, kind, filter] = queryKey;
+  if (scope === COMPANY_LIST_KEY[0]) {
+    return limitPages(data);
+  }
+  if (scope !== 'companies') {
+    return undefined;
+  }
+  if (resource === 'cases' && kind === 'list' && filter.isOpen) {
+    return limitPages(data, redactCase);
+  }
+  const isAllowed =
+    WHOLE_QUERIES.includes(resource) ||
+    (LIST_RESOURCES.includes(resource) &&
+      (kind === 'detail' || (kind === 'list' && !filter.search)));
+  return isAllowed ? limitPages(data) : undefined;
+}
+
+/** When storage is full, sent invoices' and other records' details go first. Lists and drafts are kept longest. */
+export const isEvictedFirst = (queryKey, data) =>
+  queryKey[3] === 'detail' && data.status !== 'draft';
