@@ -1,7 +1,12 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useContext, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { SyncQueueContext } from '../session/contexts';
-import { mergePendingEntries } from '../sync/cache';
+import {
+  filterCachedRecords,
+  findListedRecord,
+  mergePendingEntries,
+} from '../sync/cache';
 import { getPendingRecord } from '../sync/entries';
 import { useCompanyList, useCompanyQuery } from './useCompanyData';
 import { useCompanyId } from './useSession';
@@ -20,22 +25,47 @@ function usePendingEntries(resource) {
 }
 
 export function useSyncedList(resource, request, filter = {}) {
+  const queryClient = useQueryClient();
+  const companyId = useCompanyId();
   const list = useCompanyList(resource, request, filter);
   const entries = usePendingEntries(resource);
+  const isOnline = useSelector(state => state.sync.isOnline);
   const filterJson = JSON.stringify(filter);
   const items = useMemo(() => {
+    const stableFilter = JSON.parse(filterJson);
+    const knownItems =
+      list.items ??
+      (isOnline
+        ? undefined
+        : filterCachedRecords(
+            queryClient,
+            { companyId, resource },
+            stableFilter,
+          ));
     const mergedItems = mergePendingEntries(
-      list.items ?? [],
+      knownItems ?? [],
       entries,
       resource,
-      JSON.parse(filterJson),
+      stableFilter,
     );
-    return list.items || mergedItems.length > 0 ? mergedItems : undefined;
-  }, [list.items, entries, resource, filterJson]);
+    return knownItems || mergedItems.length > 0 ? mergedItems : undefined;
+  }, [
+    companyId,
+    entries,
+    filterJson,
+    isOnline,
+    list.items,
+    queryClient,
+    resource,
+  ]);
   return { ...list, items };
 }
 
+/** Returns the newest known state of a record: from the queue, from its own query, or from a list. */
 export function useSyncedRecord(resource, request, recordId) {
+  const queryClient = useQueryClient();
+  const companyId = useCompanyId();
+  const isOnline = useSelector(state => state.sync.isOnline);
   const entry = usePendingEntries(resource).findLast(
     ({ record }) => record.id === recordId,
   );
@@ -46,12 +76,32 @@ export function useSyncedRecord(resource, request, recordId) {
     () => entry && getPendingRecord(entry),
     [entry],
   );
-  return { ...query, data: pendingRecord ?? query.data };
+  if (pendingRecord || !recordId) {
+    return { ...query, data: pendingRecord };
+  }
+  const listedRecord = findListedRecord(
+    queryClient,
+    { companyId, resource },
+    recordId,
+  );
+  const isListNewer = listedRecord?.version > (query.data?.version ?? 0);
+  if (!isListNewer) {
+    return query;
+  }
+  if (resource !== 'invoices') {
+    return { ...query, data: listedRecord };
+  }
+  // An invoice's list row has no lines. The editor keeps the first data it gets, so an outdated draft is withheld.
+  const shouldWait =
+    query.data?.status === 'draft' && query.isFetching && isOnline;
+  return shouldWait ? { ...query, data: undefined } : query;
 }
+
+export const useSyncQueue = () => useContext(SyncQueueContext);
 
 /** A record without a `version` is created. Both functions resolve to `{ record, isSynced }`. */
 export function useSyncedWrites(resource) {
-  const syncQueue = useContext(SyncQueueContext);
+  const syncQueue = useSyncQueue();
   const companyId = useCompanyId();
   return {
     saveRecord: record =>

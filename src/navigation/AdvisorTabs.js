@@ -1,6 +1,7 @@
 import AdvisorCalendarScreen from '../screens/advisor/calendar/AdvisorCalendarScreen';
 import QueueScreen from '../screens/advisor/queue/QueueScreen';
 import AccountScreen from '../screens/common/account/AccountScreen';
+import { MESSAGES_TAB } from '../screens/common/support/tabs';
 import AppTabs from './AppTabs';
 
 const TABS = [
@@ -10,6 +11,7 @@ const TABS = [
     icon: 'inbox-full-outline',
     component: QueueScreen,
   },
+  MESSAGES_TAB,
   {
     name: 'Calendar',
     labelKey: 'slots.calendar',

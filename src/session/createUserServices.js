@@ -1,5 +1,6 @@
 import { entriesChanged, pauseChanged } from '../redux/slices/syncSlice';
 import { applyEntryToCache } from '../sync/cache';
+import { removeKeptFiles } from '../sync/keptFiles';
 import { createQueryPersister } from '../sync/queryPersister';
 import { sendEntry } from '../sync/resources';
 import { createSyncQueue } from '../sync/syncQueue';
@@ -8,7 +9,7 @@ import { getUserKey } from './storage';
 
 /** Builds the objects that live as long as one session. */
 export function createUserServices({ userId, platform, apiClient, store }) {
-  const { storage, crashReporter } = platform;
+  const { storage, files, crashReporter } = platform;
   const { token } = store.getState().session;
   let isStopped = false;
   // By token, not by user: a request of an expired session may end after the same user has signed in again.
@@ -30,6 +31,7 @@ export function createUserServices({ userId, platform, apiClient, store }) {
     sendEntry: entry => sendEntry(apiClient, entry),
     onChange: entries => store.dispatch(entriesChanged(entries)),
     onPauseChange: isPaused => store.dispatch(pauseChanged(isPaused)),
+    onRemoved: entry => removeKeptFiles(files, [entry]),
     onSynced: (entry, record) => applyEntryToCache(queryClient, entry, record),
   });
 

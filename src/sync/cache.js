@@ -35,6 +35,44 @@ export function mergePendingEntries(items, entries, resource, filter) {
   );
 }
 
+const listItems = list => list?.pages.flatMap(page => page.items) ?? [];
+
+/** Returns the record's highest version in any cached list, or undefined. */
+export function findListedRecord(
+  queryClient,
+  { companyId, resource },
+  recordId,
+) {
+  return queryClient
+    .getQueriesData({
+      queryKey: [...getCompanyKey(companyId), resource, 'list'],
+    })
+    .flatMap(([, list]) => listItems(list).filter(({ id }) => id === recordId))
+    .sort((left, right) => right.version - left.version)[0];
+}
+
+/**
+ * Applies `filter` to the cached unfiltered list, for offline use. Returns undefined when nothing matches
+ * and that list is incomplete, because a match may be on a page that is not cached.
+ */
+export function filterCachedRecords(
+  queryClient,
+  { companyId, resource },
+  filter,
+) {
+  const list = queryClient.getQueryData([
+    ...getCompanyKey(companyId),
+    resource,
+    'list',
+    {},
+  ]);
+  const matches = listItems(list).filter(record =>
+    RESOURCES[resource].matchesFilter(record, filter),
+  );
+  const isComplete = list?.pages.at(-1).nextCursor === null;
+  return matches.length > 0 || isComplete ? matches : undefined;
+}
+
 /** Writes the server's answer into the cache before its entry leaves the queue, so that no list flickers. */
 export function applyEntryToCache(queryClient, entry, record) {
   const resourceKey = [...getCompanyKey(entry.companyId), entry.resource];

@@ -93,19 +93,32 @@ export function completeEntry(entries, entry, record) {
     );
 }
 
-/** Records a refusal. When the record was saved again meanwhile, that later input is tried in its place. */
-export function refuseEntry(entries, entryId, { status, code, fields }) {
-  const entry = entries.find(({ id }) => id === entryId);
-  const lastEntry =
-    entry && entries.findLast(other => isForSameRecord(other, entry));
-  if (lastEntry !== entry) {
-    return mergeEntries(entries, entry, lastEntry);
+/**
+ * Records a refusal. When the record was saved again meanwhile, that later input is tried in its place.
+ * `savedRecord` means that the server took the record and refused only its file, so a correction is an update.
+ */
+export function refuseEntry(
+  entries,
+  entryId,
+  { status, code, fields, savedRecord },
+) {
+  const sentEntry = entries.find(({ id }) => id === entryId);
+  if (!sentEntry) {
+    return entries;
   }
-  return entries.map(other =>
-    other === entry
-      ? { ...entry, isAttempted: false, error: { status, code, fields } }
-      : other,
+  const refusedEntry = {
+    ...rebaseEntry(sentEntry, (savedRecord ?? sentEntry.record).version),
+    error: { status, code, fields },
+  };
+  const nextEntries = entries.map(entry =>
+    entry === sentEntry ? refusedEntry : entry,
   );
+  const lastEntry = nextEntries.findLast(entry =>
+    isForSameRecord(entry, refusedEntry),
+  );
+  return lastEntry === refusedEntry
+    ? nextEntries
+    : mergeEntries(nextEntries, refusedEntry, lastEntry);
 }
 
 /** Queues a refused entry again, on top of the server's current `version`. */

@@ -18,12 +18,12 @@ const CASE_CARD_FIELDS = [
   'updatedAt',
 ];
 
-/** Leaves out the form data, the person and the result. */
+/** Leaves out the person, the result and the form data. A visa's type is part of its card's title. */
 const redactCase = serviceCase => ({
   ...Object.fromEntries(
     CASE_CARD_FIELDS.map(name => [name, serviceCase[name]]),
   ),
-  formData: {},
+  formData: { visaType: serviceCase.formData.visaType },
 });
 
 function limitPages(data, mapItem = item => item) {
@@ -46,7 +46,7 @@ export function selectPersistedData(queryKey, data) {
   if (scope !== 'companies') {
     return undefined;
   }
-  if (resource === 'cases' && kind === 'list' && filter.isOpen) {
+  if (resource === 'cases' && kind === 'list') {
     return limitPages(data, redactCase);
   }
   const isAllowed =

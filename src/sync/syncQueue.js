@@ -15,8 +15,11 @@ import { createEntryStore } from './entryStore';
 
 const RETRY_DELAY_MS = 10000;
 
-/** False when the open form still holds all of the entry's input, and can correct it. */
+/** False when the server has the entry's input, or when the open form holds all of it and can correct it. */
 function shouldKeepRefusedEntry({ isMerged, operation }, error) {
+  if (error.savedRecord) {
+    return false;
+  }
   return (
     isMerged ||
     isConflict(error) ||
@@ -29,6 +32,7 @@ export function createSyncQueue({
   isOnline,
   sendEntry,
   onSynced,
+  onRemoved,
   onPauseChange,
   ...storeOptions
 }) {
@@ -57,6 +61,7 @@ export function createSyncQueue({
     if (!error) {
       onSynced(entry, record);
       await entryStore.update(current => completeEntry(current, entry, record));
+      onRemoved(entry);
     } else if (error.status === undefined || isTransientError(error)) {
       throw error;
     } else {
@@ -131,7 +136,6 @@ export function createSyncQueue({
   return {
     restore: entryStore.read,
     submitChange,
-    discardEntry,
     flush,
     cancelRetry: () => clearTimeout(retryTimeoutId),
     /** Sends a refused entry again, replacing `version` of its record. */

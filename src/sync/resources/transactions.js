@@ -11,7 +11,7 @@ import {
 } from '../../api/transactions';
 import { containsText } from '../../utils/text';
 
-/** A refusal names the field `receiptFile` and carries the `savedTransaction`, which the server keeps. */
+/** A refusal names the field `receiptFile` and carries the `savedRecord`, which the server keeps. */
 async function uploadReceipt(client, companyId, transaction, file) {
   try {
     return await attachReceipt(client, companyId, transaction.id, file);
@@ -20,7 +20,7 @@ async function uploadReceipt(client, companyId, transaction, file) {
       ? error
       : Object.assign(error, {
           fields: { receiptFile: error.code },
-          savedTransaction: transaction,
+          savedRecord: transaction,
         });
   }
 }

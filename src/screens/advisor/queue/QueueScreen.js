@@ -8,6 +8,7 @@ import Tabs from '../../../components/Tabs';
 import { useQueueCounts } from '../../../hooks/useAdvisor';
 import { useSearch } from '../../../hooks/useSearch';
 import { spacing } from '../../../styles/spacing';
+import NotificationBell from '../../common/notifications/NotificationBell';
 import QueueList from './QueueList';
 import UnassignedList from './UnassignedList';
 
@@ -58,6 +59,7 @@ export default function QueueScreen({ navigation }) {
         label={t(isSearching ? 'common.close' : 'common.search')}
         onPress={toggleSearch}
       />
+      <NotificationBell />
     </View>
   );
   const subheader = isSearching ? (

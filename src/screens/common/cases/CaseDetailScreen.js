@@ -10,6 +10,7 @@ import { useIsOwner } from '../../../hooks/useSession';
 import CompanyGate from '../../../navigation/CompanyGate';
 import RequestSummary from '../../client/services/RequestSummary';
 import CaseAppointmentSection from '../appointments/CaseAppointmentSection';
+import CaseMessageBar from '../support/CaseMessageBar';
 import CancelCaseButton from './CancelCaseButton';
 import CaseTimeline from './CaseTimeline';
 import ClientCard from './ClientCard';
@@ -26,8 +27,13 @@ function CaseDetail({ serviceCase }) {
   const isOwner = useIsOwner();
   const { title, subject } = useCaseText(serviceCase);
   const { number, type, stage } = serviceCase;
-  const footer = !isOwner && isCaseOpen(serviceCase) && (
-    <StageActions serviceCase={serviceCase} />
+  const footer = (
+    <>
+      <CaseMessageBar serviceCase={serviceCase} />
+      {!isOwner && isCaseOpen(serviceCase) && (
+        <StageActions serviceCase={serviceCase} />
+      )}
+    </>
   );
   return (
     <Screen

@@ -1,4 +1,4 @@
-/** The icon and the screen of each subject type. A `company` subject has no screen of its own. */
+/** The icon and the screen of each subject type. */
 const SUBJECTS = {
   case: { icon: 'briefcase-outline', name: 'CaseDetail', idParam: 'caseId' },
   invoice: {
@@ -12,13 +12,14 @@ const SUBJECTS = {
     name: 'TaxPeriod',
     idParam: 'taxPeriodId',
   },
+  company: { icon: 'domain', name: 'ClientOverview' },
   deadlines: { icon: 'calendar-clock-outline', name: 'Deadlines' },
 };
 
 export const getSubjectIcon = subject =>
-  SUBJECTS[subject.type]?.icon ?? 'domain';
+  SUBJECTS[subject.type]?.icon ?? 'bell-outline';
 
-/** Returns `{ name, params }`, or undefined when the subject has no screen. */
+/** Returns `{ name, params }`, or undefined for a subject type that this version does not know. */
 export function getSubjectRoute(subject) {
   const { name, idParam } = SUBJECTS[subject.type] ?? {};
   return name && { name, params: idParam && { [idParam]: subject.id } };

@@ -1,12 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 import { getCompanyKey } from '../../../../hooks/queryKeys';
 import { useCompanyId } from '../../../../hooks/useSession';
 import { useTransactionWrites } from '../../../../hooks/useTransactions';
 import { usePlatform } from '../../../../platform/PlatformContext';
-import { SyncQueueContext } from '../../../../session/contexts';
 
 /**
  * Saves and deletes `transaction` through the sync queue. When the server refuses only the receipt, it
@@ -14,7 +13,6 @@ import { SyncQueueContext } from '../../../../session/contexts';
  */
 export function useTransactionSaving(transaction) {
   const { files } = usePlatform();
-  const syncQueue = useContext(SyncQueueContext);
   const queryClient = useQueryClient();
   const companyId = useCompanyId();
   const { saveRecord, deleteRecord } = useTransactionWrites();
@@ -28,12 +26,6 @@ export function useTransactionSaving(transaction) {
   );
   const refusedEntry = entries.find(entry => entry.error);
   const unsentEntry = entries.findLast(entry => !entry.isAttempted);
-
-  async function discardRefusedReceipt() {
-    if (refusedEntry?.error.fields?.receiptFile) {
-      await syncQueue.discardEntry(refusedEntry.id);
-    }
-  }
 
   /** Deletes the unsent entry's kept file once `nextFile` has replaced it. */
   async function removeReplacedFile(nextFile) {
@@ -57,7 +49,6 @@ export function useTransactionSaving(transaction) {
   /** Resolves to the sync queue's result, or to `{ isReceiptRefused: true }`. */
   async function saveTransaction(values) {
     const receiptFile = await keepFile(values.receiptFile);
-    await discardRefusedReceipt();
     try {
       const result = await saveRecord({
         ...values,
@@ -68,16 +59,13 @@ export function useTransactionSaving(transaction) {
       await removeReplacedFile(receiptFile);
       return result;
     } catch (error) {
-      if (!error.savedTransaction) {
+      if (!error.savedRecord) {
         throw error;
       }
       setSavedState({
-        version: error.savedTransaction.version,
+        version: error.savedRecord.version,
         receiptErrorCode: error.code,
       });
-      if (unsentEntry) {
-        await syncQueue.discardEntry(unsentEntry.id);
-      }
       await Promise.allSettled([
         files.remove(receiptFile),
         removeReplacedFile(receiptFile),
@@ -88,7 +76,6 @@ export function useTransactionSaving(transaction) {
   }
 
   async function deleteTransaction(values) {
-    await discardRefusedReceipt();
     const result = await deleteRecord({
       ...values,
       version,
