@@ -79,6 +79,28 @@ export class Phone {
     await (await fileChooser).setFiles(file);
   }
 
+  /** Fails every API request while the page itself still loads, as an installed app does without a network. */
+  blockApi() {
+    return this.page.route('**/api/**', route => route.abort());
+  }
+
+  unblockApi() {
+    return this.page.unroute('**/api/**');
+  }
+
+  /** Resolves once the app has stored a query whose data contains `text`. */
+  waitUntilStored(text) {
+    return this.page.waitForFunction(
+      expectedText =>
+        Object.values(localStorage).some(value => value.includes(expectedText)),
+      text,
+    );
+  }
+
+  restart() {
+    return this.page.reload();
+  }
+
   async pickDate(label, date) {
     await this.openPicker(label);
     await this.page.locator('input[type=date]').fill(date);

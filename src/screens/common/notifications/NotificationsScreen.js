@@ -9,6 +9,7 @@ import {
   useUnreadNotificationCount,
 } from '../../../hooks/useNotifications';
 import { useOpenInCompany } from '../../../hooks/useOpenInCompany';
+import { useIsOwner } from '../../../hooks/useSession';
 import { colors } from '../../../styles/colors';
 import { getErrorText } from '../../../utils/errorText';
 import { showErrorToast } from '../../../utils/toast';
@@ -17,6 +18,7 @@ import { getSubjectRoute } from './subjectRoutes';
 
 export default function NotificationsScreen() {
   const { t } = useTranslation();
+  const isOwner = useIsOwner();
   const unreadCount = useUnreadNotificationCount();
   const markRead = useMarkNotificationsRead();
   const openInCompany = useOpenInCompany();
@@ -25,7 +27,7 @@ export default function NotificationsScreen() {
     if (!isRead) {
       markRead.mutate(id);
     }
-    const route = getSubjectRoute(subject);
+    const route = getSubjectRoute(subject, isOwner);
     if (route) {
       openInCompany(companyId, route);
     }
