@@ -95,6 +95,21 @@ test('a renewal is prefilled from the company', async ({ phone, backend }) => {
   await expect(phone.getText('DMCC-77120')).toBeVisible();
 });
 
+test('an edit from the review returns to the review', async ({
+  phone,
+  backend,
+}) => {
+  await startService(phone, await backend.createOwner(), 'Licence renewal');
+  await phone.press('Continue');
+  await phone.press('Continue');
+  await phone.press('Edit: Licence');
+  await phone.press('2 years', 'radio');
+
+  await phone.press('Continue');
+
+  await expect(phone.getText('Renew for: 2 years')).toBeVisible();
+});
+
 test('a corporate tax registration keeps its answers', async ({
   phone,
   backend,

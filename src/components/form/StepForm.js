@@ -33,6 +33,7 @@ function LoadedStepForm({
   const { progress, saveProgress, clearProgress } = savedProgress;
   const [requestId] = useState(progress?.requestId ?? createUuid);
   const [stepIndex, setStepIndex] = useState(progress?.stepIndex ?? 0);
+  const [isEditingAnswer, setIsEditingAnswer] = useState(false);
   const [isResumed] = useState(Boolean(progress));
   const form = useForm({
     schema,
@@ -56,15 +57,24 @@ function LoadedStepForm({
     }
   }, [requestId, stepIndex, form.values, form.isDirty, isResumed]);
 
-  function openStep(index) {
+  function openStep(index, { isEditing = false } = {}) {
     form.hideErrors();
+    setIsEditingAnswer(isEditing);
     setStepIndex(index);
   }
 
   function openNextStep() {
     const { fieldErrors = {} } = parseInput(schema, form.values);
-    if (Object.keys(fieldErrors).some(path => isFieldOfStep(step, path))) {
+    const hasErrors = candidate =>
+      Object.keys(fieldErrors).some(path => isFieldOfStep(candidate, path));
+    if (hasErrors(step)) {
       form.showErrors(fieldErrors);
+    } else if (isEditingAnswer) {
+      // Returns to the review, unless the edit has invalidated another step.
+      const invalidIndex = steps.findIndex(hasErrors);
+      openStep(invalidIndex === -1 ? steps.length : invalidIndex, {
+        isEditing: true,
+      });
     } else {
       openStep(stepIndex + 1);
     }
@@ -126,7 +136,7 @@ function LoadedStepForm({
           <ReviewStep
             steps={steps}
             values={parseInput(schema, form.values).values ?? form.values}
-            onEdit={openStep}
+            onEdit={index => openStep(index, { isEditing: true })}
           />
         )}
       </FormBody>
@@ -159,5 +169,5 @@ export default function StepForm({ progressName, intro, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: spacing.lg },
+  progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -1,4 +1,5 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../styles/spacing';
 import Chips from '../Chips';
 
 /** One scrolling row of filter chips. The `value` null selects all options. */
@@ -8,6 +9,8 @@ export default function OptionFilter({ allLabel, options, ...chipsProps }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.content}
     >
       <Chips
         {...chipsProps}
@@ -16,3 +19,9 @@ export default function OptionFilter({ allLabel, options, ...chipsProps }) {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reaches the sheet's edges, so that a clipped chip shows that the row scrolls.
+  row: { marginHorizontal: -spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
+});

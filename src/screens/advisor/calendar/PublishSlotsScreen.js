@@ -42,6 +42,7 @@ function DatesField({ initialDate }) {
         initialDate={initialDate}
         getDayState={date => ({ isSelected: dates.includes(date) })}
         onSelect={toggleDate}
+        isOutlined
       />
       <FieldMessage errorCode={field.errorCode} hint={t('slots.datesHint')} />
     </View>
@@ -83,6 +84,7 @@ export default function PublishSlotsScreen({ navigation, route }) {
   const slotCount = form.values.dates.length * countSlotsPerDay(form.values);
   return (
     <FormScreen
+      isPlain
       form={form}
       title={t('slots.add')}
       submitLabel={

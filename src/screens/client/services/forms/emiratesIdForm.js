@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import ChipsField from '../../../../components/form/ChipsField';
 import TextField from '../../../../components/form/TextField';
 import { listOptions } from './options';
-import { personStep } from './personStep';
+import { createPersonStep } from './personStep';
 
 function CardFields() {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ function CardFields() {
 export const emiratesIdForm = {
   schema: emiratesIdSchema,
   steps: [
-    personStep,
+    createPersonStep('eidStatus'),
     {
       textKey: 'emiratesIdForm.details',
       fieldNames: ['requestType', 'notes'],

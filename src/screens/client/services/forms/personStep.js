@@ -3,6 +3,7 @@ import AppText from '../../../../components/AppText';
 import Button from '../../../../components/Button';
 import { useFormContext } from '../../../../components/form/FormContext';
 import SelectField from '../../../../components/form/SelectField';
+import Notice from '../../../../components/Notice';
 import QueryView from '../../../../components/QueryView';
 import Skeleton from '../../../../components/Skeleton';
 import { useAllPeople, usePerson } from '../../../../hooks/usePeople';
@@ -11,11 +12,12 @@ import { getErrorText } from '../../../../utils/errorText';
 import PersonFormSheet from '../people/PersonFormSheet';
 
 /** A new person is saved on the server at once, so the form holds an id and never a passport number. */
-function PersonFields() {
+function PersonFields({ statusName }) {
   const { t } = useTranslation();
-  const { setValue } = useFormContext();
+  const { values, setValue } = useFormContext();
   const people = useAllPeople();
   const personSheet = useSheet();
+  const selectedPerson = people.items?.find(({ id }) => id === values.personId);
   const toOption = person => ({
     value: person.id,
     label: person.fullName,
@@ -34,6 +36,9 @@ function PersonFields() {
           )
         }
       </QueryView>
+      {selectedPerson?.[statusName] === 'in_progress' && (
+        <Notice tone="primary" message={t('errors.case_already_open')} />
+      )}
       <Button
         variant="secondary"
         icon="plus"
@@ -70,14 +75,15 @@ function PersonSummary({ values }) {
   );
 }
 
-export const personStep = {
+/** @param {'visaStatus' | 'eidStatus'} statusName The person's status that the request changes. */
+export const createPersonStep = statusName => ({
   textKey: 'personStep',
   fieldNames: ['personId'],
-  Fields: PersonFields,
+  Fields: () => <PersonFields statusName={statusName} />,
   Summary: PersonSummary,
   // Without any person there is no field to show the error under.
   getErrorText: (t, { errors, fieldRegistry }) =>
     errors.personId &&
     !fieldRegistry.has('personId') &&
     getErrorText(t, errors.personId),
-};
+});

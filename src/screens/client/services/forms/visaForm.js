@@ -10,7 +10,7 @@ import { useFormContext } from '../../../../components/form/FormContext';
 import SelectField from '../../../../components/form/SelectField';
 import TextField from '../../../../components/form/TextField';
 import { listDescribedOptions, listOptions } from './options';
-import { personStep } from './personStep';
+import { createPersonStep } from './personStep';
 
 function VisaFields() {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ function VisaFields() {
 export const visaForm = {
   schema: visaSchema,
   steps: [
-    personStep,
+    createPersonStep('visaStatus'),
     {
       textKey: 'visaForm.details',
       fieldNames: [
