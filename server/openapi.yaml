@@ -220,6 +220,8 @@ paths:
     $ref: 'openapi/tax.yaml#/paths/payments'
   /companies/{companyId}/tax-periods/{taxPeriodId}/payments/{taxPaymentId}:
     $ref: 'openapi/tax.yaml#/paths/payment'
+  /companies/{companyId}/cases/{caseId}/snapshot:
+    $ref: 'openapi/tax.yaml#/paths/snapshot'
 
   # Deadlines
   /companies/{companyId}/deadlines:

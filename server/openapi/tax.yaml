@@ -206,6 +206,33 @@ paths:
     delete:
       operationId: deleteTaxPayment
       responses: *summaryResponses
+  snapshot:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+      - {
+          name: caseId,
+          in: path,
+          required: true,
+          schema: { $ref: 'common.yaml#/schemas/Id' },
+        }
+    put:
+      operationId: updateFilingSnapshot
+      description: >
+        Confirms updated figures until the case is with the authority. The first confirmation creates
+        the case: POST cases with type vat_return or ct_return and formData { taxPeriodId, checksum }.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [checksum]
+              properties:
+                checksum: { $ref: 'common.yaml#/schemas/Text' }
+            example: { checksum: 5c1f }
+      responses:
+        '200': { $ref: 'cases.yaml#/responses/Case' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 parameters:
   taxPeriodId:
     {

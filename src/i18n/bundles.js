@@ -20,6 +20,8 @@ import customersAr from './ar/customers.json';
 import customersEn from './en/customers.json';
 import filesAr from './ar/files.json';
 import filesEn from './en/files.json';
+import deadlinesAr from './ar/deadlines.json';
+import deadlinesEn from './en/deadlines.json';
 import homeAr from './ar/home.json';
 import homeEn from './en/home.json';
 import invoiceDocumentsAr from './ar/invoiceDocuments.json';
@@ -40,6 +42,8 @@ import supportAr from './ar/support.json';
 import supportEn from './en/support.json';
 import syncAr from './ar/sync.json';
 import syncEn from './en/sync.json';
+import taxAr from './ar/tax.json';
+import taxEn from './en/tax.json';
 
 /** One file per feature and language. They merge into one tree, so each adds its own `errors`. */
 export const STRING_BUNDLES = [
@@ -54,6 +58,7 @@ export const STRING_BUNDLES = [
   { en: companiesEn, ar: companiesAr },
   { en: customersEn, ar: customersAr },
   { en: filesEn, ar: filesAr },
+  { en: deadlinesEn, ar: deadlinesAr },
   { en: homeEn, ar: homeAr },
   { en: invoiceDocumentsEn, ar: invoiceDocumentsAr },
   { en: invoicesEn, ar: invoicesAr },
@@ -64,4 +69,5 @@ export const STRING_BUNDLES = [
   { en: servicesEn, ar: servicesAr },
   { en: supportEn, ar: supportAr },
   { en: syncEn, ar: syncAr },
+  { en: taxEn, ar: taxAr },
 ];

@@ -13,6 +13,7 @@ import { seedInvoices } from './invoices.js';
 import { seedLogo } from './logo.js';
 import { seedMessages } from './messages.js';
 import { seedPeople } from './people.js';
+import { seedTax } from './tax.js';
 import { seedTransactions } from './transactions.js';
 
 export const TEST_LOGINS = {
@@ -26,6 +27,7 @@ function buildCompany(currentDate, firstMonth) {
     jurisdictionType: 'freezone',
     jurisdiction: 'ifza',
     licenceNo: 'IFZA-48213',
+    licenceIssueDate: firstMonth,
     licenceExpiry: addDays(currentDate, 30),
     vatRegistered: true,
     vatRegistrationDate: firstMonth,
@@ -96,5 +98,7 @@ export async function seedDatabaseOnce(serverDependencies) {
   await seedMessages(context);
 
   await markPastEmailsSent(context);
+  await seedTax(context);
+
   await promisify(httpServer.close.bind(httpServer))();
 }

@@ -6,6 +6,7 @@ import {
   visaSchema,
 } from './serviceForms.js';
 import { freeZoneSetupSchema, mainlandSetupSchema } from './setupForms.js';
+import { filingRequestSchema } from './taxForms.js';
 
 /** The app names each kind in its `documentKinds` strings. */
 export const DOCUMENT_KINDS = [
@@ -133,5 +134,19 @@ export const SERVICES = {
         listHolderDocuments(name, ['passport', 'emirates_id']),
       ),
     ],
+  },
+  vat_return: {
+    formSchema: filingRequestSchema,
+    listRequiredDocuments: () =>
+      listDocuments([
+        'bank_statements',
+        'purchase_invoices',
+        'export_evidence',
+      ]),
+  },
+  ct_return: {
+    formSchema: filingRequestSchema,
+    listRequiredDocuments: () =>
+      listDocuments(['financial_statements', 'asset_register']),
   },
 };

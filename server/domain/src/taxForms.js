@@ -3,8 +3,15 @@ import {
   createAmountField,
   createBooleanField,
   createDateField,
+  createTextField,
 } from './fields.js';
 import { compareAmounts } from './money.js';
+
+/** `checksum` identifies the figures that the owner confirmed. */
+export const filingRequestSchema = yup.object({
+  taxPeriodId: createTextField().required('required'),
+  checksum: createTextField().required('required'),
+});
 
 /** Without `lossesBroughtForward`, the losses that the previous period carried forward apply. */
 export const corporateTaxInputsSchema = yup.object({

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { requireAdvisor, requireClient } from '../auth/guards.js';
 import { getCaseDetail } from './detail.js';
+import { updateFilingSnapshot } from './filingSnapshot.js';
 import { listCases } from './queries.js';
 import { startCompany, submitCase } from './service.js';
 import { changeStage, setVisaStep } from './stages.js';
@@ -48,6 +49,20 @@ export function createCasesRouter(dependencies) {
     async (request, response) => {
       response.json(
         await setVisaStep(dependencies, getTarget(request), request.body),
+      );
+    },
+  );
+
+  router.put(
+    `${ITEM_PATH}/snapshot`,
+    requireClient,
+    async (request, response) => {
+      response.json(
+        await updateFilingSnapshot(
+          dependencies,
+          getTarget(request),
+          request.body,
+        ),
       );
     },
   );

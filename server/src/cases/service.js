@@ -55,7 +55,7 @@ export async function openCase(
   const columns = {
     subjectKey: type,
     formData,
-    ...(await handler.prepareCase({ ...context, type, formData })),
+    ...(await handler.prepareCase({ ...context, caseId: id, type, formData })),
   };
   await requireNoOpenCase(client, company.id, columns.subjectKey);
   const serviceCase = await insertCase(client, {

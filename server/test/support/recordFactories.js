@@ -1,4 +1,5 @@
 import { publishSlots } from './appointments.js';
+import { listTaxPeriods } from '../../dev/taxActions.js';
 import { createSetupCase, createUploadedDocument } from './cases.js';
 import { sendAttachment, sendMessage } from './messages.js';
 import { createPerson } from './people.js';
@@ -10,7 +11,7 @@ import {
   ensureInvoiceSent,
 } from './invoices.js';
 import { createTransaction } from './ledger.js';
-import { createTaxPayment, listTaxPeriods } from './tax.js';
+import { createTaxPayment } from './tax.js';
 
 /**
  * One factory per path parameter of openapi.yaml: `({ server, owner, advisor, ids }) => id` of a

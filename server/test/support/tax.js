@@ -1,13 +1,7 @@
 import { readBody } from '../../dev/actors.js';
+import { getTaxSummary, listTaxPeriods } from '../../dev/taxActions.js';
+import { createParties } from './cases.js';
 import { createTransaction } from './ledger.js';
-
-export async function listTaxPeriods(owner, taxType) {
-  const { items } = await readBody(owner.get('/tax-periods'));
-  return items.filter(period => period.taxType === taxType);
-}
-
-export const getTaxSummary = (owner, period) =>
-  readBody(owner.get(`/tax-periods/${period.id}/summary`));
 
 export async function listTaxEntries(owner, period, group) {
   return (
@@ -45,4 +39,20 @@ export async function createTaxPayment(owner) {
   await markFiledElsewhere(owner, period);
   return (await readBody(postTaxPayment(owner, period, { amount: '50' })))
     .payments[0];
+}
+
+/** Adds a company on 2027-01-01, then moves the clock into the fourth quarter. */
+export async function createTaxYear(server) {
+  server.setDate('2027-01-01');
+  const { owner, advisor } = await createParties(server);
+  server.setDate('2027-10-15');
+  return { owner, advisor, quarters: await listTaxPeriods(owner, 'vat') };
+}
+
+export async function listAmountsDue(owner) {
+  const periods = await listTaxPeriods(owner, 'vat');
+  const summaries = await Promise.all(
+    periods.map(period => getTaxSummary(owner, period)),
+  );
+  return summaries.map(summary => summary.amountDue);
 }

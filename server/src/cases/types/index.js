@@ -2,6 +2,7 @@ import { ctRegistrationHandler } from './ctRegistration.js';
 import { emiratesIdHandler } from './emiratesId.js';
 import { licenceRenewalHandler } from './licenceRenewal.js';
 import { setupHandler } from './setup.js';
+import { taxReturnHandler } from './taxReturn.js';
 import { vatRegistrationHandler } from './vatRegistration.js';
 import { visaHandler } from './visa.js';
 
@@ -9,7 +10,7 @@ import { visaHandler } from './visa.js';
  * What each case type adds to the common workflow. Every hook runs in the case's SQL transaction,
  * under the company's lock, and receives `{ client, company, currentTime, currentDate }` plus:
  *
- * - `prepareCase({ type, formData })` checks preconditions before the insert, and may return the
+ * - `prepareCase({ caseId, type, formData })` checks preconditions before the insert, and may return the
  *   columns `{ subjectKey, personId, dueDate, formData }`. A company has at most one open case per
  *   `subjectKey`, which defaults to the type.
  * - `onOpen({ serviceCase })`, optional, runs after the insert.
@@ -25,4 +26,6 @@ export const CASE_HANDLERS = {
   emirates_id: emiratesIdHandler,
   vat_registration: vatRegistrationHandler,
   ct_registration: ctRegistrationHandler,
+  vat_return: taxReturnHandler,
+  ct_return: taxReturnHandler,
 };
