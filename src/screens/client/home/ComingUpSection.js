@@ -1,29 +1,21 @@
-import { countDaysBetween } from '@marsa/domain/dates';
+import { selectHomeDeadlines } from '@marsa/domain/deadlines';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import Card from '../../../components/Card';
-import CountdownRing from '../../../components/CountdownRing';
-import ListRow from '../../../components/ListRow';
+import QueryView from '../../../components/QueryView';
 import Section from '../../../components/Section';
-import { useCompany } from '../../../hooks/useCompanies';
-import { useFormat } from '../../../hooks/useFormat';
-import { getCurrentDate } from '../../../utils/currentDate';
+import Skeleton from '../../../components/Skeleton';
+import { useDeadlines } from '../../../hooks/useDeadlines';
+import DeadlineCard from '../deadlines/DeadlineCard';
 
 export default function ComingUpSection() {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormat();
-  const { licenceExpiry } = useCompany();
-  const daysLeft = countDaysBetween(getCurrentDate(), licenceExpiry);
-  const countdownText =
-    daysLeft < 0 ? t('home.expired') : t('home.expiresIn', { count: daysLeft });
+  const navigation = useNavigation();
+  const query = useDeadlines();
   return (
-    <Section title={t('home.comingUp')}>
-      <Card isList>
-        <ListRow
-          leading={<CountdownRing daysLeft={daysLeft} />}
-          title={t('home.tradeLicence')}
-          subtitle={`${countdownText} · ${formatShortDate(licenceExpiry)}`}
-        />
-      </Card>
+    <Section title={t('home.comingUp')} action={{ label: t('deadlines.all'), onPress: () => navigation.navigate('Deadlines') }}>
+      <QueryView isCompact query={query} skeleton={<Skeleton rowCount={3} />}>
+        {({ items }) => <DeadlineCard deadlines={selectHomeDeadlines(items)} />}
+      </QueryView>
     </Section>
   );
 }

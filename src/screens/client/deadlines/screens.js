@@ -1,0 +1,3 @@
+import DeadlinesScreen from './DeadlinesScreen';
+
+export const deadlineScreens = { Deadlines: DeadlinesScreen };
