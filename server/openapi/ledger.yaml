@@ -259,7 +259,6 @@ schemas:
         properties:
           companyId: { $ref: 'common.yaml#/schemas/Id' }
           source: { type: string, enum: [manual, payment, refund, tax_payment] }
-          taxPeriodId: { $ref: 'common.yaml#/schemas/NullableText' }
           invoiceId: { $ref: 'common.yaml#/schemas/NullableText' }
           taxPeriodId: { $ref: 'common.yaml#/schemas/NullableText' }
           attachmentKey: { $ref: 'common.yaml#/schemas/NullableText' }

@@ -1,4 +1,5 @@
 import { listDeadlines } from '../api/deadlines';
 import { useCompanyQuery } from './useCompanyData';
 
-export const useDeadlines = () => useCompanyQuery(['deadlines'], listDeadlines, null);
+export const useDeadlines = () =>
+  useCompanyQuery(['deadlines'], listDeadlines, null);

@@ -6,8 +6,10 @@ import { useLiveUpdates } from '../live/useLiveUpdates';
 import { booksScreens } from '../screens/client/books/screens';
 import { companyScreens } from '../screens/client/companies/screens';
 import { customerScreens } from '../screens/client/customers/screens';
+import { deadlineScreens } from '../screens/client/deadlines/screens';
 import { invoiceScreens } from '../screens/client/invoices/screens';
 import { serviceScreens } from '../screens/client/services/screens';
+import { taxScreens } from '../screens/client/tax/screens';
 import { accountScreens } from '../screens/common/account/screens';
 import { appointmentScreens } from '../screens/common/appointments/screens';
 import { caseScreens } from '../screens/common/cases/screens';
@@ -41,6 +43,8 @@ const SCREENS = {
   ...invoiceScreens,
 
   ...booksScreens,
+  ...taxScreens,
+  ...deadlineScreens,
 };
 
 export default function SignedInStack() {

@@ -97,8 +97,9 @@ export async function seedDatabaseOnce(serverDependencies) {
 
   await seedMessages(context);
 
-  await markPastEmailsSent(context);
   await seedTax(context);
+
+  await markPastEmailsSent(context);
 
   await promisify(httpServer.close.bind(httpServer))();
 }

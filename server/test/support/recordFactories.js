@@ -1,5 +1,5 @@
-import { publishSlots } from './appointments.js';
 import { listTaxPeriods } from '../../dev/taxActions.js';
+import { publishSlots } from './appointments.js';
 import { createSetupCase, createUploadedDocument } from './cases.js';
 import { sendAttachment, sendMessage } from './messages.js';
 import { createPerson } from './people.js';

@@ -3,13 +3,18 @@ import Screen from '../../../components/Screen';
 import Tabs from '../../../components/Tabs';
 import { useCompany } from '../../../hooks/useCompanies';
 import { useIsOwner } from '../../../hooks/useSession';
+import TaxTab from '../tax/TaxTab';
 import ExportButton from './ExportButton';
 import LedgerTab from './ledger/LedgerTab';
 import { useLedgerFilter } from './ledger/useLedgerFilter';
 import ReportsTab from './reports/ReportsTab';
 import { useReportSelection } from './reports/useReportSelection';
 
-const TAB_COMPONENTS = { transactions: LedgerTab, reports: ReportsTab };
+const TAB_COMPONENTS = {
+  transactions: LedgerTab,
+  reports: ReportsTab,
+  tax: TaxTab,
+};
 
 /** The owner's Books tab, and the advisor's read-only route ClientBooks. */
 export default function BooksScreen({ navigation, route }) {

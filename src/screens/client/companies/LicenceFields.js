@@ -5,6 +5,7 @@ import DateField from '../../../components/form/DateField';
 import { useFormContext } from '../../../components/form/FormContext';
 import TextField from '../../../components/form/TextField';
 import Section from '../../../components/Section';
+import { getCurrentDate } from '../../../utils/currentDate';
 import JurisdictionFields from './JurisdictionFields';
 
 export default function LicenceFields() {
@@ -37,6 +38,12 @@ export default function LicenceFields() {
           label={t('company.licenceNo')}
         />
         <DateField name="licenceExpiry" label={t('company.licenceExpiry')} />
+        <DateField
+          name="licenceIssueDate"
+          label={t('company.licenceIssueDate')}
+          hint={t('company.licenceIssueDateHint')}
+          maxDate={getCurrentDate()}
+        />
       </Card>
     </Section>
   );

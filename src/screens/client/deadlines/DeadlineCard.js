@@ -13,16 +13,32 @@ export default function DeadlineCard({ deadlines }) {
     <>
       <Card isList>
         {deadlines.map(deadline => (
-          <DeadlineRow key={deadline.id} deadline={deadline} onExplain={sheet.open} />
+          <DeadlineRow
+            key={deadline.id}
+            deadline={deadline}
+            onExplain={sheet.open}
+          />
         ))}
       </Card>
       <BottomSheet
         isOpen={sheet.isOpen}
         label={t('deadlines.eInvoicingTitle')}
-        footer={<Button variant="secondary" label={t('common.close')} onPress={sheet.close} />}
+        footer={
+          <Button
+            variant="secondary"
+            label={t('common.close')}
+            onPress={sheet.close}
+          />
+        }
         onClose={sheet.close}
       >
-        <EmptyState isCompact icon="receipt-text-send-outline" tone="info" title={t('deadlines.eInvoicingTitle')} message={t('deadlines.eInvoicingMessage')} />
+        <EmptyState
+          isCompact
+          icon="receipt-text-send-outline"
+          tone="info"
+          title={t('deadlines.eInvoicingTitle')}
+          message={t('deadlines.eInvoicingMessage')}
+        />
       </BottomSheet>
     </>
   );

@@ -19,7 +19,9 @@ function getCountdownText(t, kind, daysLeft) {
   if (daysLeft < 0) {
     return t(`${prefix}.past`);
   }
-  return daysLeft === 0 ? t(`${prefix}.today`) : t(`${prefix}.future`, { count: daysLeft });
+  return daysLeft === 0
+    ? t(`${prefix}.today`)
+    : t(`${prefix}.future`, { count: daysLeft });
 }
 
 /** `onExplain` handles a tap on an e-invoicing deadline, which has no screen of its own. */
@@ -30,9 +32,15 @@ export default function DeadlineRow({ deadline, onExplain }) {
   const navigation = useNavigation();
   const currentDate = getCurrentDate();
   const { kind, dueDate, caseId, personName, taxPeriod } = deadline;
-  const { route, prompt } = getDeadlineAction(deadline, { currentDate, isOwner: useIsOwner() });
+  const { route, prompt } = getDeadlineAction(deadline, {
+    currentDate,
+    isOwner: useIsOwner(),
+  });
   const daysLeft = countDaysBetween(currentDate, dueDate);
-  const title = t(`deadlines.kinds.${kind}`, { personName, range: taxPeriod && formatRange(taxPeriod) });
+  const title = t(`deadlines.kinds.${kind}`, {
+    personName,
+    range: taxPeriod && formatRange(taxPeriod),
+  });
   const openRoute = route && (() => navigation.navigate(...route));
   const rowProps = {
     leading: <CountdownRing daysLeft={daysLeft} />,
@@ -42,14 +50,24 @@ export default function DeadlineRow({ deadline, onExplain }) {
   };
   if (prompt) {
     const button = (
-      <Button isCompact variant={prompt === 'review' ? 'secondary' : 'primary'} label={t(`deadlines.prompts.${prompt}`)} accessibilityHint={title} onPress={openRoute} />
+      <Button
+        isCompact
+        variant={prompt === 'review' ? 'secondary' : 'primary'}
+        label={t(`deadlines.prompts.${prompt}`)}
+        accessibilityHint={title}
+        onPress={openRoute}
+      />
     );
     return <ListRow {...rowProps} trailing={button} />;
   }
   return (
     <ListRow
       {...rowProps}
-      trailing={caseId ? <Badge tone="info" label={t('deadlines.inProgress')} /> : undefined}
+      trailing={
+        caseId ? (
+          <Badge tone="info" label={t('deadlines.inProgress')} />
+        ) : undefined
+      }
       onPress={kind.startsWith('e_invoicing') ? onExplain : openRoute}
     />
   );

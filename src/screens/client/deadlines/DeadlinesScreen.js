@@ -22,16 +22,28 @@ function getSectionName({ dueDate }) {
 function DeadlineSections({ deadlines }) {
   const { t } = useTranslation();
   if (deadlines.length === 0) {
-    return <EmptyState icon="calendar-check-outline" title={t('deadlines.emptyTitle')} message={t('deadlines.emptyMessage')} />;
+    return (
+      <EmptyState
+        icon="calendar-check-outline"
+        title={t('deadlines.emptyTitle')}
+        message={t('deadlines.emptyMessage')}
+      />
+    );
   }
   return (
     <>
       {[...new Set(deadlines.map(getSectionName))].map(name => (
         <Section key={name} title={t(`deadlines.sections.${name}`)}>
-          <DeadlineCard deadlines={deadlines.filter(deadline => getSectionName(deadline) === name)} />
+          <DeadlineCard
+            deadlines={deadlines.filter(
+              deadline => getSectionName(deadline) === name,
+            )}
+          />
         </Section>
       ))}
-      <AppText variant="caption" secondary>{t('deadlines.reminderNote')}</AppText>
+      <AppText variant="caption" secondary>
+        {t('deadlines.reminderNote')}
+      </AppText>
     </>
   );
 }
@@ -42,7 +54,9 @@ export default function DeadlinesScreen() {
   return (
     <Screen title={t('deadlines.title')}>
       <ScrollContent>
-        <QueryView query={query}>{({ items }) => <DeadlineSections deadlines={items} />}</QueryView>
+        <QueryView query={query}>
+          {({ items }) => <DeadlineSections deadlines={items} />}
+        </QueryView>
       </ScrollContent>
     </Screen>
   );

@@ -1,12 +1,18 @@
 import { isRenewalDue } from '@marsa/domain/deadlines';
 
-const createRequestRoute = (type, prefill) => ['ServiceRequest', { type, prefill }];
+const createRequestRoute = (type, prefill) => [
+  'ServiceRequest',
+  { type, prefill },
+];
 
 function getRequestRoute({ kind, personId }) {
   return {
     licence: createRequestRoute('licence_renewal'),
     visa: createRequestRoute('visa', { personId }),
-    emirates_id: createRequestRoute('emirates_id', { personId, requestType: 'renewal' }),
+    emirates_id: createRequestRoute('emirates_id', {
+      personId,
+      requestType: 'renewal',
+    }),
     ct_registration: createRequestRoute('ct_registration'),
   }[kind];
 }
@@ -18,11 +24,20 @@ export function getDeadlineAction(deadline, { currentDate, isOwner }) {
     return { route: ['CaseDetail', { caseId }] };
   }
   if (taxPeriod) {
-    return { route: ['TaxPeriod', { taxPeriodId: taxPeriod.id }], prompt: taxPeriod.end < currentDate && 'review' };
+    return {
+      route: ['TaxPeriod', { taxPeriodId: taxPeriod.id }],
+      prompt: taxPeriod.end < currentDate && 'review',
+    };
   }
   const route = isOwner && getRequestRoute(deadline);
   if (!route) {
     return {};
   }
-  return { route, prompt: kind === 'ct_registration' ? 'register' : isRenewalDue(deadline, currentDate) && 'renew' };
+  return {
+    route,
+    prompt:
+      kind === 'ct_registration'
+        ? 'register'
+        : isRenewalDue(deadline, currentDate) && 'renew',
+  };
 }

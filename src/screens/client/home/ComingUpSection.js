@@ -12,7 +12,13 @@ export default function ComingUpSection() {
   const navigation = useNavigation();
   const query = useDeadlines();
   return (
-    <Section title={t('home.comingUp')} action={{ label: t('deadlines.all'), onPress: () => navigation.navigate('Deadlines') }}>
+    <Section
+      title={t('home.comingUp')}
+      action={{
+        label: t('deadlines.all'),
+        onPress: () => navigation.navigate('Deadlines'),
+      }}
+    >
       <QueryView isCompact query={query} skeleton={<Skeleton rowCount={3} />}>
         {({ items }) => <DeadlineCard deadlines={selectHomeDeadlines(items)} />}
       </QueryView>

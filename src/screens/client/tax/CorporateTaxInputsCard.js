@@ -18,14 +18,20 @@ function InputsSheet({ summary, onClose }) {
   const form = useForm({
     schema: corporateTaxInputsSchema,
     initialValues: summary.inputs,
-    onSubmit: values => setInputs.mutateAsync({ ...values, taxPeriodId: summary.id }),
+    onSubmit: values =>
+      setInputs.mutateAsync({ ...values, taxPeriodId: summary.id }),
     onSuccess: () => {
       showToast(t('tax.inputs.saved'));
       onClose();
     },
   });
   return (
-    <FormSheet form={form} title={t('tax.inputs.title')} submitLabel={t('common.save')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('tax.inputs.title')}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
       <TextField
         name="lossesBroughtForward"
         kind="decimal"
@@ -34,7 +40,11 @@ function InputsSheet({ summary, onClose }) {
         suffix={t('common.currency')}
         onDone={form.submit}
       />
-      <SwitchField name="hasEarlierRevenueAboveLimit" label={t('tax.inputs.earlierRevenue')} hint={t('tax.inputs.earlierRevenueHint')} />
+      <SwitchField
+        name="hasEarlierRevenueAboveLimit"
+        label={t('tax.inputs.earlierRevenue')}
+        hint={t('tax.inputs.earlierRevenueHint')}
+      />
     </FormSheet>
   );
 }

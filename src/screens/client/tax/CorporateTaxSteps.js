@@ -1,5 +1,8 @@
 import { negateAmount, subtractAmounts } from '@marsa/domain/money';
-import { CORPORATE_TAX_RULES, SMALL_BUSINESS_RELIEF } from '@marsa/domain/taxRates';
+import {
+  CORPORATE_TAX_RULES,
+  SMALL_BUSINESS_RELIEF,
+} from '@marsa/domain/taxRates';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
@@ -10,18 +13,37 @@ import ValueRow from '../../../components/ValueRow';
 import { useFormat } from '../../../hooks/useFormat';
 
 function listSections(estimate) {
-  const createRow = (step, options) => ({ step, amount: estimate[step], ...options });
-  const createDeduction = (step, options) => createRow(step, { amount: negateAmount(estimate[step]), ...options });
+  const createRow = (step, options) => ({
+    step,
+    amount: estimate[step],
+    ...options,
+  });
+  const createDeduction = (step, options) =>
+    createRow(step, { amount: negateAmount(estimate[step]), ...options });
   return {
-    profit: [createRow('revenue', { group: 'revenue' }), createDeduction('costs', { group: 'costs' }), createRow('profit', { isTotal: true })],
+    profit: [
+      createRow('revenue', { group: 'revenue' }),
+      createDeduction('costs', { group: 'costs' }),
+      createRow('profit', { isTotal: true }),
+    ],
     addBacks: [
       createRow('entertainmentAddBack', { group: 'entertainment' }),
       createRow('finesAddBack', { group: 'fines_and_donations' }),
       createRow('adjustedProfit', { isTotal: true }),
     ],
-    deductions: [createDeduction(estimate.reliefStatus === 'available' ? 'reliefAmount' : 'lossOffset'), createRow('taxableIncome', { isTotal: true })],
+    deductions: [
+      createDeduction(
+        estimate.reliefStatus === 'available' ? 'reliefAmount' : 'lossOffset',
+      ),
+      createRow('taxableIncome', { isTotal: true }),
+    ],
     tax: [
-      createRow('incomeInBand', { amount: subtractAmounts(estimate.taxableIncome, estimate.incomeAboveBand) }),
+      createRow('incomeInBand', {
+        amount: subtractAmounts(
+          estimate.taxableIncome,
+          estimate.incomeAboveBand,
+        ),
+      }),
       createRow('incomeAboveBand'),
       createRow('tax', { isTotal: true }),
       createRow('lossesCarriedForward'),
@@ -29,7 +51,10 @@ function listSections(estimate) {
   };
 }
 
-export default function CorporateTaxSteps({ taxPeriodId, figures: { corporateTax } }) {
+export default function CorporateTaxSteps({
+  taxPeriodId,
+  figures: { corporateTax },
+}) {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormat();
   const navigation = useNavigation();
@@ -43,7 +68,12 @@ export default function CorporateTaxSteps({ taxPeriodId, figures: { corporateTax
     <>
       {Object.entries(listSections(corporateTax)).map(([name, rows]) => (
         <Section key={name} title={t(`tax.stepSections.${name}`)}>
-          {name === 'deductions' && <Notice tone={reliefStatus === 'available' ? 'success' : 'neutral'} message={reliefMessage} />}
+          {name === 'deductions' && (
+            <Notice
+              tone={reliefStatus === 'available' ? 'success' : 'neutral'}
+              message={reliefMessage}
+            />
+          )}
           <Card isList>
             {rows.map(({ step, amount, group, isTotal }) => (
               <ValueRow
@@ -51,13 +81,18 @@ export default function CorporateTaxSteps({ taxPeriodId, figures: { corporateTax
                 label={t(`tax.steps.${step}`, CORPORATE_TAX_RULES)}
                 value={formatDirhams(amount)}
                 isTotal={isTotal}
-                onPress={group && (() => navigation.push('TaxEntries', { taxPeriodId, group }))}
+                onPress={
+                  group &&
+                  (() => navigation.push('TaxEntries', { taxPeriodId, group }))
+                }
               />
             ))}
           </Card>
         </Section>
       ))}
-      <AppText variant="caption" secondary>{t('tax.estimateNote')}</AppText>
+      <AppText variant="caption" secondary>
+        {t('tax.estimateNote')}
+      </AppText>
     </>
   );
 }

@@ -3,21 +3,33 @@ import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useIsOwner } from '../../../hooks/useSession';
 import { useSheet } from '../../../hooks/useSheet';
-import { useMarkFiledElsewhere, useUnmarkFiledElsewhere } from '../../../hooks/useTax';
+import {
+  useMarkFiledElsewhere,
+  useUnmarkFiledElsewhere,
+} from '../../../hooks/useTax';
 
 /** Marks an open period as filed outside Marsa, or undoes that. */
-export default function FiledElsewhereButton({ summary: { id, status, caseId } }) {
+export default function FiledElsewhereButton({
+  summary: { id, status, caseId },
+}) {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
   const sheet = useSheet();
-  const mutations = { mark: useMarkFiledElsewhere(), unmark: useUnmarkFiledElsewhere() };
+  const mutations = {
+    mark: useMarkFiledElsewhere(),
+    unmark: useUnmarkFiledElsewhere(),
+  };
   if (!isOwner || caseId) {
     return null;
   }
   const actionName = status === 'open' ? 'mark' : 'unmark';
   return (
     <>
-      <Button variant="secondary" label={t(`tax.${actionName}.label`)} onPress={() => sheet.open(actionName)} />
+      <Button
+        variant="secondary"
+        label={t(`tax.${actionName}.label`)}
+        onPress={() => sheet.open(actionName)}
+      />
       {sheet.isOpen && (
         <ConfirmSheet
           isOpen

@@ -19,7 +19,14 @@ export default function FilingRecord({ summary }) {
   const isOwner = useIsOwner();
   const deletePayment = useDeleteTaxPayment();
   const deleteSheet = useSheet();
-  const { id: taxPeriodId, status, caseId, filingReference, disclosedVat, payments } = summary;
+  const {
+    id: taxPeriodId,
+    status,
+    caseId,
+    filingReference,
+    disclosedVat,
+    payments,
+  } = summary;
   if (status === 'open') {
     return null;
   }
@@ -30,19 +37,31 @@ export default function FilingRecord({ summary }) {
           <ListRow
             icon="file-check-outline"
             tone={status === 'filed' ? 'success' : 'info'}
-            title={t(status === 'filed' ? 'tax.filingReceipt' : 'tax.filingCase')}
-            subtitle={filingReference && t('tax.reference', { reference: filingReference })}
+            title={t(
+              status === 'filed' ? 'tax.filingReceipt' : 'tax.filingCase',
+            )}
+            subtitle={
+              filingReference &&
+              t('tax.reference', { reference: filingReference })
+            }
             onPress={() => navigation.navigate('CaseDetail', { caseId })}
           />
         ) : (
-          <ListRow icon="file-check-outline" tone="success" title={t('tax.filedElsewhere')} subtitle={t('tax.filedElsewhereHint')} />
+          <ListRow
+            icon="file-check-outline"
+            tone="success"
+            title={t('tax.filedElsewhere')}
+            subtitle={t('tax.filedElsewhereHint')}
+          />
         )}
         {!isZeroAmount(disclosedVat) && (
           <ListRow
             icon="file-alert-outline"
             title={t('tax.groups.disclosed.title')}
             subtitle={formatMoney(disclosedVat)}
-            onPress={() => navigation.push('TaxEntries', { taxPeriodId, group: 'disclosed' })}
+            onPress={() =>
+              navigation.push('TaxEntries', { taxPeriodId, group: 'disclosed' })
+            }
           />
         )}
         {payments.map(({ id, date, direction, amount }) => (
@@ -50,9 +69,20 @@ export default function FilingRecord({ summary }) {
             key={id}
             icon="bank-outline"
             tone="neutral"
-            title={t(direction === 'income' ? 'tax.refunded' : 'tax.paid', { amount: formatMoney(amount) })}
+            title={t(direction === 'income' ? 'tax.refunded' : 'tax.paid', {
+              amount: formatMoney(amount),
+            })}
             subtitle={formatDate(date)}
-            trailing={isOwner && <IconButton icon="trash-can-outline" color={colors.textSecondary} label={t('common.delete')} onPress={() => deleteSheet.open(id)} />}
+            trailing={
+              isOwner && (
+                <IconButton
+                  icon="trash-can-outline"
+                  color={colors.textSecondary}
+                  label={t('common.delete')}
+                  onPress={() => deleteSheet.open(id)}
+                />
+              )
+            }
           />
         ))}
       </Card>
@@ -63,7 +93,12 @@ export default function FilingRecord({ summary }) {
         title={t('tax.deletePaymentTitle')}
         message={t('tax.deletePaymentMessage')}
         confirmLabel={t('common.delete')}
-        onConfirm={() => deletePayment.mutateAsync({ taxPeriodId, taxPaymentId: deleteSheet.value })}
+        onConfirm={() =>
+          deletePayment.mutateAsync({
+            taxPeriodId,
+            taxPaymentId: deleteSheet.value,
+          })
+        }
         onClose={deleteSheet.close}
       />
     </>

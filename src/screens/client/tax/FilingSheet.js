@@ -23,7 +23,10 @@ export default function FilingSheet({ summary, onClose }) {
   const navigation = useNavigation();
   const createCase = useCreateCase();
   const updateSnapshot = useUpdateFilingSnapshot();
-  const [{ caseId, isUpdate }] = useState({ caseId: summary.caseId ?? createUuid(), isUpdate: summary.caseId !== null });
+  const [{ caseId, isUpdate }] = useState({
+    caseId: summary.caseId ?? createUuid(),
+    isUpdate: summary.caseId !== null,
+  });
   const figures = summary.updatedFigures ?? summary;
 
   const confirmation = useAction(async () => {
@@ -31,7 +34,11 @@ export default function FilingSheet({ summary, onClose }) {
     if (isUpdate) {
       await updateSnapshot.mutateAsync({ caseId, checksum });
     } else {
-      await createCase.mutateAsync({ id: caseId, type: `${summary.taxType}_return`, formData: { taxPeriodId: summary.id, checksum } });
+      await createCase.mutateAsync({
+        id: caseId,
+        type: `${summary.taxType}_return`,
+        formData: { taxPeriodId: summary.id, checksum },
+      });
       navigation.navigate('CaseDetail', { caseId });
     }
     showToast(t(isUpdate ? 'tax.figuresUpdated' : 'tax.filingRequested'));
@@ -41,17 +48,33 @@ export default function FilingSheet({ summary, onClose }) {
   const footer = (
     <>
       <ErrorNotice error={confirmation.error} />
-      <Button label={t('tax.confirmFigures')} isLoading={confirmation.isRunning} onPress={confirmation.run} />
+      <Button
+        label={t('tax.confirmFigures')}
+        isLoading={confirmation.isRunning}
+        onPress={confirmation.run}
+      />
     </>
   );
   return (
-    <BottomSheet isOpen title={formatTitle(summary)} footer={footer} onClose={onClose}>
+    <BottomSheet
+      isOpen
+      title={formatTitle(summary)}
+      footer={footer}
+      onClose={onClose}
+    >
       <ScrollView contentContainerStyle={styles.content}>
-        <KeyFigures figures={figures} previousAmount={isUpdate ? summary.amountDue : undefined} />
+        <KeyFigures
+          figures={figures}
+          previousAmount={isUpdate ? summary.amountDue : undefined}
+        />
         {summary.warnings.length > 0 && (
           <Notice
             tone="primary"
-            message={t('tax.stillToCheck', { titles: summary.warnings.map(({ code }) => t(`tax.groups.${code}.title`)).join(' · ') })}
+            message={t('tax.stillToCheck', {
+              titles: summary.warnings
+                .map(({ code }) => t(`tax.groups.${code}.title`))
+                .join(' · '),
+            })}
           />
         )}
         <AppText variant="caption" secondary>
@@ -62,4 +85,6 @@ export default function FilingSheet({ summary, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -17,7 +17,8 @@ export default function FilingSnapshot({ serviceCase }) {
   const navigation = useNavigation();
   const { taxPeriodId, snapshot } = serviceCase.formData;
   // A cancelled or rejected case has released its period, whose figures may since have changed.
-  const holdsPeriod = isCaseOpen(serviceCase) || serviceCase.stage === 'completed';
+  const holdsPeriod =
+    isCaseOpen(serviceCase) || serviceCase.stage === 'completed';
   const Figures = snapshot.taxType === 'vat' ? VatBoxes : CorporateTaxSteps;
   return (
     <>
@@ -26,8 +27,15 @@ export default function FilingSnapshot({ serviceCase }) {
           icon="check-decagram-outline"
           tone="success"
           title={formatTitle(snapshot)}
-          subtitle={t('tax.confirmedByOwner', { label: getAmountLabel(snapshot), amount: formatMoney(getUnsignedAmount(snapshot.amountDue)) })}
-          onPress={holdsPeriod ? () => navigation.navigate('TaxPeriod', { taxPeriodId }) : undefined}
+          subtitle={t('tax.confirmedByOwner', {
+            label: getAmountLabel(snapshot),
+            amount: formatMoney(getUnsignedAmount(snapshot.amountDue)),
+          })}
+          onPress={
+            holdsPeriod
+              ? () => navigation.navigate('TaxPeriod', { taxPeriodId })
+              : undefined
+          }
         />
       </Card>
       {holdsPeriod && <Figures taxPeriodId={taxPeriodId} figures={snapshot} />}

@@ -16,7 +16,10 @@ function listRows(t, { boxes, corporateTax }) {
         [t('tax.vatOnSales'), boxes[12].vat],
         [t('tax.vatOnExpenses'), negateAmount(boxes[13].vat)],
       ]
-    : ['revenue', 'profit', 'taxableIncome'].map(step => [t(`tax.steps.${step}`), corporateTax[step]]);
+    : ['revenue', 'profit', 'taxableIncome'].map(step => [
+        t(`tax.steps.${step}`),
+        corporateTax[step],
+      ]);
 }
 
 export default function KeyFigures({ figures, previousAmount }) {
@@ -28,10 +31,21 @@ export default function KeyFigures({ figures, previousAmount }) {
       {listRows(t, figures).map(([label, amount]) => (
         <ValueRow key={label} label={label} value={formatAmount(amount)} />
       ))}
-      <ValueRow isTotal label={getAmountLabel(figures)} value={formatMoney(getUnsignedAmount(figures.amountDue))} />
-      {previousAmount && <ValueRow label={t('tax.previouslyConfirmed')} value={formatAmount(previousAmount)} />}
+      <ValueRow
+        isTotal
+        label={getAmountLabel(figures)}
+        value={formatMoney(getUnsignedAmount(figures.amountDue))}
+      />
+      {previousAmount && (
+        <ValueRow
+          label={t('tax.previouslyConfirmed')}
+          value={formatAmount(previousAmount)}
+        />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { borderWidth: 1, borderColor: colors.track } });
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderColor: colors.track },
+});

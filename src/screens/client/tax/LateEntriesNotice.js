@@ -16,15 +16,33 @@ function DisclosureActions({ summary: { id, status, unreportedVat } }) {
   const sheet = useSheet();
   return (
     <>
-      <Button variant="secondary" icon="chat-outline" label={t('tax.disclosure.askAdvisor')} onPress={() => navigation.popTo('ClientTabs', { screen: 'Support' })} />
-      {status === 'filed' && <Button variant="link" label={t('tax.disclosure.record')} onPress={sheet.open} />}
+      <Button
+        variant="secondary"
+        icon="chat-outline"
+        label={t('tax.disclosure.askAdvisor')}
+        onPress={() => navigation.popTo('ClientTabs', { screen: 'Support' })}
+      />
+      {status === 'filed' && (
+        <Button
+          variant="link"
+          label={t('tax.disclosure.record')}
+          onPress={sheet.open}
+        />
+      )}
       <ConfirmSheet
         isOpen={sheet.isOpen}
         icon="file-check-outline"
         title={t('tax.disclosure.confirmTitle')}
-        message={t('tax.disclosure.confirmMessage', { amount: formatMoney(unreportedVat) })}
+        message={t('tax.disclosure.confirmMessage', {
+          amount: formatMoney(unreportedVat),
+        })}
         confirmLabel={t('tax.yesFiled')}
-        onConfirm={() => recordDisclosure.mutateAsync({ taxPeriodId: id, amount: unreportedVat })}
+        onConfirm={() =>
+          recordDisclosure.mutateAsync({
+            taxPeriodId: id,
+            amount: unreportedVat,
+          })
+        }
         onClose={sheet.close}
       />
     </>
@@ -48,8 +66,20 @@ export default function LateEntriesNotice({ summary }) {
     <>
       <Notice
         tone={requiresDisclosure ? 'danger' : 'info'}
-        message={t(requiresDisclosure ? 'tax.disclosure.required' : 'tax.movesToNextReturn', { amount: formatMoney(unreportedVat) })}
-        action={{ label: t('tax.view'), onPress: () => navigation.push('TaxEntries', { taxPeriodId: id, group: 'unreported' }) }}
+        message={t(
+          requiresDisclosure
+            ? 'tax.disclosure.required'
+            : 'tax.movesToNextReturn',
+          { amount: formatMoney(unreportedVat) },
+        )}
+        action={{
+          label: t('tax.view'),
+          onPress: () =>
+            navigation.push('TaxEntries', {
+              taxPeriodId: id,
+              group: 'unreported',
+            }),
+        }}
       />
       {requiresDisclosure && isOwner && <DisclosureActions summary={summary} />}
     </>

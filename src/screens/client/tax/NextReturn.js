@@ -13,7 +13,11 @@ export default function NextReturn({ taxPeriodId }) {
   const query = useTaxSummary(taxPeriodId);
   const openPeriod = () => navigation.navigate('TaxPeriod', { taxPeriodId });
   return (
-    <QueryView isCompact query={query} skeleton={<Skeleton blockHeight={200} rowCount={2} />}>
+    <QueryView
+      isCompact
+      query={query}
+      skeleton={<Skeleton blockHeight={200} rowCount={2} />}
+    >
       {summary => (
         <>
           <ReturnCard summary={summary} />

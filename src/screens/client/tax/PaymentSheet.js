@@ -1,5 +1,6 @@
 import { isNegativeAmount } from '@marsa/domain/money';
 import { taxPaymentSchema } from '@marsa/domain/taxForms';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import DateField from '../../../components/form/DateField';
@@ -23,16 +24,38 @@ export default function PaymentSheet({ summary, onClose }) {
     schema: taxPaymentSchema,
     context: { maxAmount, periodStart: summary.start, currentDate },
     initialValues: { id: createUuid(), amount: maxAmount, date: currentDate },
-    onSubmit: values => recordPayment.mutateAsync({ ...values, id: form.values.id, taxPeriodId: summary.id }),
+    onSubmit: values =>
+      recordPayment.mutateAsync({
+        ...values,
+        id: form.values.id,
+        taxPeriodId: summary.id,
+      }),
     onSuccess: () => {
       showToast(t(isRefund ? 'tax.refundRecorded' : 'tax.paymentRecorded'));
       onClose();
     },
   });
   return (
-    <FormSheet form={form} title={t(isRefund ? 'tax.recordRefund' : 'tax.recordPayment')} submitLabel={t('common.save')} onClose={onClose}>
-      <TextField name="amount" kind="decimal" label={t('tax.amount')} hint={t('tax.paymentHint')} suffix={t('common.currency')} onDone={form.submit} />
-      <DateField name="date" label={t('common.date')} minDate={summary.start} maxDate={currentDate} />
+    <FormSheet
+      form={form}
+      title={t(isRefund ? 'tax.recordRefund' : 'tax.recordPayment')}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
+      <TextField
+        name="amount"
+        kind="decimal"
+        label={t('tax.amount')}
+        hint={t('tax.paymentHint')}
+        suffix={t('common.currency')}
+        onDone={form.submit}
+      />
+      <DateField
+        name="date"
+        label={t('common.date')}
+        minDate={summary.start}
+        maxDate={currentDate}
+      />
     </FormSheet>
   );
 }

@@ -12,13 +12,21 @@ export default function PeriodRow({ period }) {
   const { formatTitle } = usePeriodText();
   const navigation = useNavigation();
   const { tone, label } = getStatusBadge(t, period);
-  const filedText = t(period.caseId ? 'tax.receiptAttached' : 'tax.filedElsewhere');
+  const filedText = t(
+    period.caseId ? 'tax.receiptAttached' : 'tax.filedElsewhere',
+  );
   return (
     <ListRow
       title={formatTitle(period)}
-      subtitle={period.status === 'filed' ? filedText : t('tax.due', { date: formatDate(period.dueDate) })}
+      subtitle={
+        period.status === 'filed'
+          ? filedText
+          : t('tax.due', { date: formatDate(period.dueDate) })
+      }
       trailing={<Badge tone={tone} label={label} />}
-      onPress={() => navigation.navigate('TaxPeriod', { taxPeriodId: period.id })}
+      onPress={() =>
+        navigation.navigate('TaxPeriod', { taxPeriodId: period.id })
+      }
     />
   );
 }

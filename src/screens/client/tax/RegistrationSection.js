@@ -22,7 +22,9 @@ function RegistrationRow({ taxType, isRegistered, trn, requestHint }) {
         title={title}
         subtitle={trn ? t('tax.trn', { trn }) : t('tax.trnMissing')}
         trailing={<Badge tone="success" label={t('tax.registered')} />}
-        onPress={isOwner ? () => navigation.navigate('CompanySettings') : undefined}
+        onPress={
+          isOwner ? () => navigation.navigate('CompanySettings') : undefined
+        }
       />
     );
   }
@@ -30,7 +32,11 @@ function RegistrationRow({ taxType, isRegistered, trn, requestHint }) {
     <ListRow
       title={title}
       subtitle={openCase ? t('tax.registrationInProgress') : requestHint}
-      trailing={openCase ? <Badge tone="info" label={t('deadlines.inProgress')} /> : undefined}
+      trailing={
+        openCase ? (
+          <Badge tone="info" label={t('deadlines.inProgress')} />
+        ) : undefined
+      }
       onPress={openRegistration}
     />
   );
@@ -39,15 +45,28 @@ function RegistrationRow({ taxType, isRegistered, trn, requestHint }) {
 export default function RegistrationSection() {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { vatRegistered, trn, ctRegistered, ctTrn, licenceIssueDate } = useCompany();
+  const { vatRegistered, trn, ctRegistered, ctTrn, licenceIssueDate } =
+    useCompany();
   const corporateTaxHint = licenceIssueDate
-    ? t('tax.registerBy', { date: formatDate(getCorporateTaxRegistrationDueDate(licenceIssueDate)) })
+    ? t('tax.registerBy', {
+        date: formatDate(getCorporateTaxRegistrationDueDate(licenceIssueDate)),
+      })
     : t('tax.registerWithinThreeMonths');
   return (
     <Section title={t('tax.registrations')}>
       <Card isList>
-        <RegistrationRow taxType="vat" isRegistered={vatRegistered} trn={trn} requestHint={t('tax.notRegistered')} />
-        <RegistrationRow taxType="ct" isRegistered={ctRegistered} trn={ctTrn} requestHint={corporateTaxHint} />
+        <RegistrationRow
+          taxType="vat"
+          isRegistered={vatRegistered}
+          trn={trn}
+          requestHint={t('tax.notRegistered')}
+        />
+        <RegistrationRow
+          taxType="ct"
+          isRegistered={ctRegistered}
+          trn={ctTrn}
+          requestHint={corporateTaxHint}
+        />
       </Card>
     </Section>
   );

@@ -17,26 +17,49 @@ export default function ReturnAction({ summary }) {
   const navigation = useNavigation();
   const filingSheet = useSheet();
   const paymentSheet = useSheet();
-  const { status, filingErrorCode, updatedFigures, outstandingAmount, caseId } = summary;
+  const { status, filingErrorCode, updatedFigures, outstandingAmount, caseId } =
+    summary;
 
   function renderAction() {
     if (status === 'filed') {
-      const label = t(isNegativeAmount(outstandingAmount) ? 'tax.recordRefund' : 'tax.recordPayment');
-      return !isZeroAmount(outstandingAmount) && <Button label={label} onPress={paymentSheet.open} />;
+      const label = t(
+        isNegativeAmount(outstandingAmount)
+          ? 'tax.recordRefund'
+          : 'tax.recordPayment',
+      );
+      return (
+        !isZeroAmount(outstandingAmount) && (
+          <Button label={label} onPress={paymentSheet.open} />
+        )
+      );
     }
     if (updatedFigures) {
-      return <Button label={t('tax.reviewUpdatedFigures')} onPress={filingSheet.open} />;
+      return (
+        <Button
+          label={t('tax.reviewUpdatedFigures')}
+          onPress={filingSheet.open}
+        />
+      );
     }
     if (status === 'filing_requested') {
-      return <Button label={t('tax.followFiling')} onPress={() => navigation.navigate('CaseDetail', { caseId })} />;
+      return (
+        <Button
+          label={t('tax.followFiling')}
+          onPress={() => navigation.navigate('CaseDetail', { caseId })}
+        />
+      );
     }
     if (!filingErrorCode) {
-      return <Button label={t('tax.requestFiling')} onPress={filingSheet.open} />;
+      return (
+        <Button label={t('tax.requestFiling')} onPress={filingSheet.open} />
+      );
     }
     return (
       <AppText variant="caption" color={colors.primaryLight}>
         {filingErrorCode === 'tax_period_not_ended'
-          ? t('tax.filingOpensOn', { date: formatShortDate(addDays(summary.end, 1)) })
+          ? t('tax.filingOpensOn', {
+              date: formatShortDate(addDays(summary.end, 1)),
+            })
           : t('errors.earlier_tax_period_open')}
       </AppText>
     );
@@ -45,8 +68,12 @@ export default function ReturnAction({ summary }) {
   return (
     <>
       {renderAction()}
-      {filingSheet.isOpen && <FilingSheet summary={summary} onClose={filingSheet.close} />}
-      {paymentSheet.isOpen && <PaymentSheet summary={summary} onClose={paymentSheet.close} />}
+      {filingSheet.isOpen && (
+        <FilingSheet summary={summary} onClose={filingSheet.close} />
+      )}
+      {paymentSheet.isOpen && (
+        <PaymentSheet summary={summary} onClose={paymentSheet.close} />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isZeroAmount, negateAmount, subtractAmounts, sumAmounts } from '@marsa/domain/money';
+import { isZeroAmount, negateAmount } from '@marsa/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -13,15 +13,31 @@ import { getStatusBadge, getUnsignedAmount } from './periodStatus';
 import ReturnAction from './ReturnAction';
 import { usePeriodText } from './usePeriodText';
 
-function listRows(t, { boxes, corporateTax, amountDue, disclosedVat, outstandingAmount, payments }) {
+function listRows(
+  t,
+  { boxes, corporateTax, disclosedVat, outstandingAmount, payments },
+) {
   const figureRows = boxes
-    ? [[t('tax.vatOnSales'), boxes[12].vat], [t('tax.vatOnExpenses'), negateAmount(boxes[13].vat)]]
-    : [[t('tax.steps.profit'), corporateTax.profit], [t('tax.steps.taxableIncome'), corporateTax.taxableIncome]];
-  const isPartlySettled = payments.length > 0 && !isZeroAmount(outstandingAmount);
+    ? [
+        [t('tax.vatOnSales'), boxes[12].vat],
+        [t('tax.vatOnExpenses'), negateAmount(boxes[13].vat)],
+      ]
+    : [
+        [t('tax.steps.profit'), corporateTax.profit],
+        [t('tax.steps.taxableIncome'), corporateTax.taxableIncome],
+      ];
+  const isPartlySettled =
+    payments.length > 0 && !isZeroAmount(outstandingAmount);
   return [
     ...figureRows,
-    !isZeroAmount(disclosedVat) && [t('tax.groups.disclosed.title'), disclosedVat],
-    isPartlySettled && [t('tax.outstanding'), getUnsignedAmount(outstandingAmount)],
+    !isZeroAmount(disclosedVat) && [
+      t('tax.groups.disclosed.title'),
+      disclosedVat,
+    ],
+    isPartlySettled && [
+      t('tax.outstanding'),
+      getUnsignedAmount(outstandingAmount),
+    ],
   ].filter(Boolean);
 }
 
@@ -33,9 +49,15 @@ export default function ReturnCard({ summary }) {
   const isOwner = useIsOwner();
   const statusBadge = getStatusBadge(t, summary);
   const badge = ['open', 'unpaid'].includes(statusBadge.name)
-    ? { tone: 'primary', label: t('tax.due', { date: formatShortDate(summary.dueDate) }) }
+    ? {
+        tone: 'primary',
+        label: t('tax.due', { date: formatShortDate(summary.dueDate) }),
+      }
     : statusBadge;
-  const label = summary.status === 'filed' && isZeroAmount(summary.outstandingAmount) ? t('tax.amountLabels.settled') : getAmountLabel(summary);
+  const label =
+    summary.status === 'filed' && isZeroAmount(summary.outstandingAmount)
+      ? t('tax.amountLabels.settled')
+      : getAmountLabel(summary);
   return (
     <SummaryCard
       label={`${label} · ${formatRange(summary)}`}

@@ -14,14 +14,31 @@ function BoxEntries({ taxPeriodId, boxNumber, summary, subtitle }) {
   const [column, setColumn] = useState('net');
   const groups = getBoxGroups(boxNumber);
   const list = useTaxEntries({ taxPeriodId, group: groups[column] });
-  const columnOptions = Object.keys(groups).map(value => ({ value, label: t(`tax.columns.${value}`) }));
+  const columnOptions = Object.keys(groups).map(value => ({
+    value,
+    label: t(`tax.columns.${value}`),
+  }));
   return (
     <Screen
       title={t('tax.box', { number: boxNumber })}
       subtitle={subtitle}
-      subheader={groups.vat && <Tabs options={columnOptions} value={column} onChange={setColumn} />}
+      subheader={
+        groups.vat && (
+          <Tabs options={columnOptions} value={column} onChange={setColumn} />
+        )
+      }
     >
-      <EntryList list={list} header={summary && <SummaryCard label={getBoxTitle(t, boxNumber)} amount={summary.boxes[boxNumber][column]} />} />
+      <EntryList
+        list={list}
+        header={
+          summary && (
+            <SummaryCard
+              label={getBoxTitle(t, boxNumber)}
+              amount={summary.boxes[boxNumber][column]}
+            />
+          )
+        }
+      />
     </Screen>
   );
 }
@@ -31,7 +48,10 @@ function GroupEntries({ taxPeriodId, group, subtitle }) {
   const list = useTaxEntries({ taxPeriodId, group });
   return (
     <Screen title={t(`tax.groups.${group}.title`)} subtitle={subtitle}>
-      <EntryList list={list} header={<Notice message={t(`tax.groups.${group}.help`)} />} />
+      <EntryList
+        list={list}
+        header={<Notice message={t(`tax.groups.${group}.help`)} />}
+      />
     </Screen>
   );
 }
@@ -41,5 +61,11 @@ export default function TaxEntriesScreen({ route: { params } }) {
   const { formatTitle } = usePeriodText();
   const summary = useTaxSummary(params.taxPeriodId).data;
   const Entries = params.boxNumber ? BoxEntries : GroupEntries;
-  return <Entries {...params} summary={summary} subtitle={summary && formatTitle(summary)} />;
+  return (
+    <Entries
+      {...params}
+      summary={summary}
+      subtitle={summary && formatTitle(summary)}
+    />
+  );
 }

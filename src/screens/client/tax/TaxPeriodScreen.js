@@ -11,7 +11,6 @@ import FiledElsewhereButton from './FiledElsewhereButton';
 import FilingRecord from './FilingRecord';
 import LateEntriesNotice from './LateEntriesNotice';
 import ReturnCard from './ReturnCard';
-import { usePeriodText } from './usePeriodText';
 import VatBoxes from './VatBoxes';
 import WarningsSection from './WarningsSection';
 
@@ -28,7 +27,10 @@ export default function TaxPeriodScreen({ route }) {
   return (
     <Screen title={t('tax.period')} {...headerProps}>
       <ScrollContent>
-        <QueryView query={query} skeleton={<Skeleton blockHeight={200} rowCount={5} />}>
+        <QueryView
+          query={query}
+          skeleton={<Skeleton blockHeight={200} rowCount={5} />}
+        >
           {summary => (
             <>
               <ReturnCard summary={summary} />
@@ -39,7 +41,10 @@ export default function TaxPeriodScreen({ route }) {
                 <VatBoxes taxPeriodId={taxPeriodId} figures={summary} />
               ) : (
                 <>
-                  <CorporateTaxSteps taxPeriodId={taxPeriodId} figures={summary} />
+                  <CorporateTaxSteps
+                    taxPeriodId={taxPeriodId}
+                    figures={summary}
+                  />
                   <CorporateTaxInputsCard summary={summary} />
                 </>
               )}

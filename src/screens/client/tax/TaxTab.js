@@ -16,14 +16,20 @@ import VatThresholdCard from './VatThresholdCard';
 
 function findNextReturn(periods) {
   const needsAction = period =>
-    period.status === 'filed' ? isUnsettled(period) && isPositiveAmount(period.outstandingAmount) : !period.isHistorical;
-  return periods.filter(needsAction).sort((left, right) => left.dueDate.localeCompare(right.dueDate))[0];
+    period.status === 'filed'
+      ? isUnsettled(period) && isPositiveAmount(period.outstandingAmount)
+      : !period.isHistorical;
+  return periods
+    .filter(needsAction)
+    .sort((left, right) => left.dueDate.localeCompare(right.dueDate))[0];
 }
 
 function TaxOverview({ periods, isVatRegistered }) {
   const { t } = useTranslation();
   const nextReturn = findNextReturn(periods);
-  const latestFirst = [...periods].sort((left, right) => right.dueDate.localeCompare(left.dueDate));
+  const latestFirst = [...periods].sort((left, right) =>
+    right.dueDate.localeCompare(left.dueDate),
+  );
   return (
     <>
       {!isVatRegistered && <VatThresholdCard />}
@@ -47,11 +53,23 @@ export default function TaxTab() {
   return (
     <ScrollContent>
       {company.status === 'licensed' ? (
-        <QueryView query={query} skeleton={<Skeleton blockHeight={200} rowCount={4} />}>
-          {({ items }) => <TaxOverview periods={items} isVatRegistered={company.vatRegistered} />}
+        <QueryView
+          query={query}
+          skeleton={<Skeleton blockHeight={200} rowCount={4} />}
+        >
+          {({ items }) => (
+            <TaxOverview
+              periods={items}
+              isVatRegistered={company.vatRegistered}
+            />
+          )}
         </QueryView>
       ) : (
-        <EmptyState icon="bank-outline" title={t('tax.inFormationTitle')} message={t('tax.inFormationMessage')} />
+        <EmptyState
+          icon="bank-outline"
+          title={t('tax.inFormationTitle')}
+          message={t('tax.inFormationMessage')}
+        />
       )}
     </ScrollContent>
   );

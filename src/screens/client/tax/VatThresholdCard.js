@@ -16,16 +16,28 @@ import { layout } from '../../../styles/layout';
 import { radius, spacing } from '../../../styles/spacing';
 import { useRegistration } from './useRegistration';
 
-const NOTICE_TONES = { none: 'neutral', voluntary: 'info', mandatory: 'danger' };
+const NOTICE_TONES = {
+  none: 'neutral',
+  voluntary: 'info',
+  mandatory: 'danger',
+};
 
 function ThresholdBar({ label, threshold, turnover }) {
   const { formatAmount } = useFormat();
-  const percentage = scaleAmount(getMinAmount(getMaxAmount(turnover, 0), threshold), 100, threshold);
+  const percentage = scaleAmount(
+    getMinAmount(getMaxAmount(turnover, 0), threshold),
+    100,
+    threshold,
+  );
   return (
     <View style={styles.threshold}>
       <View style={layout.spreadRow}>
-        <AppText variant="caption" secondary>{label}</AppText>
-        <AppText variant="caption" weight="bold">{formatAmount(threshold)}</AppText>
+        <AppText variant="caption" secondary>
+          {label}
+        </AppText>
+        <AppText variant="caption" weight="bold">
+          {formatAmount(threshold)}
+        </AppText>
       </View>
       <View aria-hidden style={styles.track}>
         <View style={[styles.progress, { width: `${percentage}%` }]} />
@@ -39,20 +51,39 @@ export default function VatThresholdCard() {
   const query = useVatThreshold();
   const { openCase, openRegistration } = useRegistration('vat');
   return (
-    <QueryView isCompact query={query} skeleton={<Skeleton blockHeight={220} rowCount={0} />}>
+    <QueryView
+      isCompact
+      query={query}
+      skeleton={<Skeleton blockHeight={220} rowCount={0} />}
+    >
       {({ turnover, requirement }) => (
         <Card>
           <View>
-            <AppText variant="caption" secondary>{t('tax.threshold.turnover')}</AppText>
+            <AppText variant="caption" secondary>
+              {t('tax.threshold.turnover')}
+            </AppText>
             <LargeAmount amount={turnover} />
           </View>
-          <ThresholdBar label={t('tax.threshold.voluntaryAbove')} threshold={VAT_RULES.voluntaryThreshold} turnover={turnover} />
-          <ThresholdBar label={t('tax.threshold.mandatoryAbove')} threshold={VAT_RULES.mandatoryThreshold} turnover={turnover} />
-          <Notice tone={NOTICE_TONES[requirement]} message={t(`tax.threshold.${requirement}`)} />
+          <ThresholdBar
+            label={t('tax.threshold.voluntaryAbove')}
+            threshold={VAT_RULES.voluntaryThreshold}
+            turnover={turnover}
+          />
+          <ThresholdBar
+            label={t('tax.threshold.mandatoryAbove')}
+            threshold={VAT_RULES.mandatoryThreshold}
+            turnover={turnover}
+          />
+          <Notice
+            tone={NOTICE_TONES[requirement]}
+            message={t(`tax.threshold.${requirement}`)}
+          />
           {requirement !== 'none' && openRegistration && (
             <Button
               variant={requirement === 'mandatory' ? 'primary' : 'secondary'}
-              label={t(openCase ? 'tax.followRegistration' : 'tax.registerForVat')}
+              label={t(
+                openCase ? 'tax.followRegistration' : 'tax.registerForVat',
+              )}
               onPress={openRegistration}
             />
           )}
@@ -64,6 +95,14 @@ export default function VatThresholdCard() {
 
 const styles = StyleSheet.create({
   threshold: { gap: spacing.xs },
-  track: { height: 6, borderRadius: radius.round, backgroundColor: colors.track },
-  progress: { height: 6, borderRadius: radius.round, backgroundColor: colors.primary },
+  track: {
+    height: 6,
+    borderRadius: radius.round,
+    backgroundColor: colors.track,
+  },
+  progress: {
+    height: 6,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
 });

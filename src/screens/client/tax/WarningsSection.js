@@ -47,7 +47,10 @@ export default function WarningsSection({ summary: { id, warnings } }) {
         {warnings.map(warning => {
           const { code, amount, count } = warning;
           const route = getRoute(warning, id, isOwner);
-          const values = { amount: amount && formatMoney(amount), total: count > MAX_COUNT ? `${MAX_COUNT}+` : count };
+          const values = {
+            amount: amount && formatMoney(amount),
+            total: count > MAX_COUNT ? `${MAX_COUNT}+` : count,
+          };
           return (
             <ListRow
               key={code}

@@ -1,4 +1,9 @@
-import { isNegativeAmount, isPositiveAmount, isZeroAmount, negateAmount } from '@marsa/domain/money';
+import {
+  isNegativeAmount,
+  isPositiveAmount,
+  isZeroAmount,
+  negateAmount,
+} from '@marsa/domain/money';
 import { getCurrentDate } from '../../../utils/currentDate';
 
 const STATUS_TONES = {
@@ -13,7 +18,10 @@ const STATUS_TONES = {
 };
 
 /** A return that was filed elsewhere may also have been paid elsewhere, so it never counts as unsettled. */
-export const isUnsettled = period => period.status === 'filed' && period.caseId !== null && !isZeroAmount(period.outstandingAmount);
+export const isUnsettled = period =>
+  period.status === 'filed' &&
+  period.caseId !== null &&
+  !isZeroAmount(period.outstandingAmount);
 
 function getStatusName(period) {
   if (period.requiresDisclosure) {
@@ -37,4 +45,5 @@ export function getStatusBadge(t, period) {
   return { name, tone: STATUS_TONES[name], label: t(`tax.statuses.${name}`) };
 }
 
-export const getUnsignedAmount = amount => (isNegativeAmount(amount) ? negateAmount(amount) : amount);
+export const getUnsignedAmount = amount =>
+  isNegativeAmount(amount) ? negateAmount(amount) : amount;

@@ -1,4 +1,7 @@
 import TaxEntriesScreen from './TaxEntriesScreen';
 import TaxPeriodScreen from './TaxPeriodScreen';
 
-export const taxScreens = { TaxPeriod: TaxPeriodScreen, TaxEntries: TaxEntriesScreen };
+export const taxScreens = {
+  TaxPeriod: TaxPeriodScreen,
+  TaxEntries: TaxEntriesScreen,
+};

@@ -7,7 +7,15 @@ export function useRegistration(taxType) {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const type = `${taxType}_registration`;
-  const openCase = useCases({ isOpen: true }).items?.find(serviceCase => serviceCase.type === type);
-  const route = openCase ? ['CaseDetail', { caseId: openCase.id }] : ['ServiceRequest', { type }];
-  return { openCase, openRegistration: openCase || isOwner ? () => navigation.navigate(...route) : undefined };
+  const openCase = useCases({ isOpen: true }).items?.find(
+    serviceCase => serviceCase.type === type,
+  );
+  const route = openCase
+    ? ['CaseDetail', { caseId: openCase.id }]
+    : ['ServiceRequest', { type }];
+  return {
+    openCase,
+    openRegistration:
+      openCase || isOwner ? () => navigation.navigate(...route) : undefined,
+  };
 }
