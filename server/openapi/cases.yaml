@@ -109,19 +109,7 @@ requestBodies:
           required: [type, formData]
           properties:
             id: { $ref: 'common.yaml#/schemas/Id' }
-            type:
-              type: string
-              description: A tax return is requested through its tax period.
-              enum:
-                [
-                  free_zone_setup,
-                  mainland_setup,
-                  licence_renewal,
-                  visa,
-                  emirates_id,
-                  ct_registration,
-                  vat_registration,
-                ]
+            type: { $ref: '#/schemas/CaseType' }
             formData: { type: object, additionalProperties: true }
         example:
           type: free_zone_setup

@@ -1,5 +1,6 @@
 import { addDays } from '@marsa/domain/dates';
 import { isZeroAmount } from '@marsa/domain/money';
+import { PDF_FILE } from '../../test/support/files.js';
 import { readBody } from '../actors.js';
 import { fileReturn, getTaxSummary, listTaxPeriods } from '../taxActions.js';
 
@@ -9,10 +10,12 @@ export async function seedTax({ owner, advisor, currentDate, setDate }) {
   const endedPeriods = (await listTaxPeriods(owner, 'vat')).filter(
     ({ end }) => end < currentDate,
   );
-  for (const period of endedPeriods.slice(0, -1)) {
-    const date = addDays(period.end, 20);
+  for (const [index, { end }] of endedPeriods.slice(0, -1).entries()) {
+    const date = addDays(end, 20);
     setDate(date);
-    await fileReturn({ owner, advisor }, period, Buffer.from('%PDF-1.4\n'));
+    // Open periods follow the clock, so their ids change when it is set back.
+    const period = (await listTaxPeriods(owner, 'vat'))[index];
+    await fileReturn({ owner, advisor }, period, PDF_FILE);
     const { amountDue } = await getTaxSummary(owner, period);
     if (!isZeroAmount(amountDue)) {
       await readBody(
