@@ -54,14 +54,16 @@ export const expireSession =
 export const endSession =
   () =>
   async (dispatch, getState, { tokenStore, storage, files }) => {
-    const { user } = getState().session;
-    const { entries } = getState().sync;
+    const { session, sync } = getState();
     dispatch(sessionEnded({ hasExpired: false }));
-    await tokenStore.clearToken();
-    await storage.removeItem(USER_KEY);
-    await clearUserStorage(storage, user.id);
-    await removeKeptFiles(files, entries);
-    await files.clearTemporary();
+    // Started together, so that one failure does not leave the other data behind.
+    await Promise.all([
+      tokenStore.clearToken(),
+      storage.removeItem(USER_KEY),
+      clearUserStorage(storage, session.user.id),
+      removeKeptFiles(files, sync.entries),
+      files.clearTemporary(),
+    ]);
   };
 
 export const saveUser =
