@@ -3,11 +3,17 @@ import {
   advanceCase,
   changeStage,
   completeCase,
+  reviewDocument,
+  uploadDocument,
 } from '../../server/dev/caseActions.js';
-import { buildSetupRequest } from '../../server/test/support/cases.js';
+import {
+  buildSetupRequest,
+  createRenewalCase,
+  createSetupCase,
+} from '../../server/test/support/cases.js';
 import { PDF_FILE } from '../../server/test/support/files.js';
 import { readBody } from '../support/backend.mjs';
-import { buildPdf } from '../support/cases.mjs';
+import { buildPdf, createParties } from '../support/cases.mjs';
 import { test } from '../support/screenshotFixtures.mjs';
 
 const scrollTo = (phone, text) =>
@@ -41,8 +47,23 @@ test("client's visa case", async ({ phone, backend, t, capture }) => {
   await phone.attachFile(buildPdf('passport.pdf'));
   await phone.getControl(t('common.tryAgain')).waitFor();
   await capture('case-upload-failed');
+});
+
+test('reuse', async ({ phone, backend, t, capture }) => {
+  const { owner, advisor } = await createParties(backend);
+  const {
+    documents: [passport],
+  } = await createSetupCase(owner);
+  await readBody(uploadDocument(owner, passport, PDF_FILE, 'passport.pdf'));
+  await readBody(reviewDocument(advisor, passport, 'accepted'));
+  await createRenewalCase(owner);
+  await phone.open(owner);
+  await phone.pressText(t('services.types.licence_renewal.title'));
   await phone.pressText(t('caseDocuments.reuse'));
   await capture('case-reuse');
+  await phone.pressText('passport.pdf');
+  await phone.getText(t('caseDocuments.replace')).waitFor();
+  await capture('case-uploaded');
 });
 
 test('formation', async ({ phone, backend, t, capture }) => {
@@ -115,4 +136,34 @@ test("advisor's result form", async ({ phone, backend, t, capture }) => {
   await phone.getControl(t('caseDocuments.attach')).waitFor();
   await phone.press(t('advisor.moves.completed.action'));
   await capture('advisor-result-invalid');
+});
+
+// A second real advisor would receive the companies of other tests, so these lists are stubbed.
+test('claim and hand-over', async ({ phone, backend, t, capture }) => {
+  const stubList = (url, items) =>
+    phone.page.route(url, route =>
+      route.fulfill({ json: { items, nextCursor: null } }),
+    );
+  await stubList('**/api/advisors?*', [
+    { id: 'noor', name: 'Noor Saleh', openCaseCount: 3 },
+    { id: 'tariq', name: 'Tariq Rahman', openCaseCount: 11 },
+  ]);
+  await stubList('**/api/advisor/unassigned-companies*', [
+    {
+      id: 'oryx',
+      legalName: 'Oryx Studio',
+      jurisdiction: 'dmcc',
+      jurisdictionType: 'freezone',
+      openCaseTypes: ['free_zone_setup'],
+      createdAt: new Date().toISOString(),
+    },
+  ]);
+  await phone.open(await backend.getSeededAdvisor());
+  await phone.openTab(t('advisor.queues.unassigned.title'));
+  await capture('advisor-unassigned');
+  await phone.press(t('advisor.clients'));
+  await phone.pressText('Dune Coffee LLC');
+  await phone.pressText(t('advisor.handOver'));
+  await phone.pressText('Noor Saleh');
+  await capture('advisor-hand-over-colleagues');
 });

@@ -115,7 +115,10 @@ test('reuses a passport that was accepted in another case', async ({
   await readBody(reviewDocument(advisor, passport, 'accepted'));
   await advanceCase(
     advisor,
-    await createVisaCase(owner, await createPerson(owner)),
+    await createVisaCase(
+      owner,
+      await createPerson(owner, { fullName: passport.label }),
+    ),
     'awaiting_documents',
   );
   await phone.open(owner);

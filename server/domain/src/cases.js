@@ -118,3 +118,12 @@ export function buildTimeline({ stage, events }) {
     { stage, state: stage, events: events.slice(-1) },
   ];
 }
+
+/** A file of one named person is never offered for another. Either name may be unknown. */
+export function canReuseForHolder(sourceHolderName, holderName) {
+  return (
+    !sourceHolderName ||
+    !holderName ||
+    sourceHolderName.toLowerCase() === holderName.toLowerCase()
+  );
+}

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildTimeline, getCaseTurn } from '../src/cases.js';
+import { buildTimeline, canReuseForHolder, getCaseTurn } from '../src/cases.js';
 
 function describeTimeline(stages) {
   const timeline = buildTimeline({
@@ -43,4 +43,12 @@ test("is the advisor's turn once every requested document is uploaded", () => {
     getCaseTurn({ stage: 'awaiting_documents', missingDocumentCount: 0 }),
     'advisor',
   );
+});
+
+test("does not offer one person's file for another", () => {
+  assert.equal(canReuseForHolder('Layla Mansour', 'Omar Haddad'), false);
+});
+
+test('offers a file for the same name in another letter case', () => {
+  assert.equal(canReuseForHolder('LAYLA MANSOUR', 'Layla Mansour'), true);
 });

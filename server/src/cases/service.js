@@ -8,6 +8,7 @@ import { runInTransaction } from '../database/pool.js';
 import { insertDocument } from '../documents/queries.js';
 import { requireValidInput } from '../http/contract.js';
 import { createRuleError, createValidationError } from '../http/errors.js';
+import { publishCompanyChange } from '../live/events.js';
 import { getCaseDetail } from './detail.js';
 import { notifyOtherParty } from './notifications.js';
 import {
@@ -122,6 +123,7 @@ export function startCompany({ pool, clock }, owner, input) {
       ...buildFormationFields(type, formData),
       createdAt,
     });
+    await publishCompanyChange(client, id, null);
     return openCase(client, await lockCompany(client, id), {
       id,
       type,

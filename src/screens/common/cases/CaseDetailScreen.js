@@ -48,8 +48,9 @@ function CaseDetail({ serviceCase }) {
         {!isOwner && <ClientCard />}
         <CaseTimeline serviceCase={serviceCase} />
         {serviceCase.result && <ResultSection serviceCase={serviceCase} />}
-        <OutputFilesSection serviceCase={serviceCase} />
+        {isOwner && <OutputFilesSection serviceCase={serviceCase} />}
         <DocumentsSection serviceCase={serviceCase} />
+        {!isOwner && <OutputFilesSection serviceCase={serviceCase} />}
         <CaseAppointmentSection serviceCase={serviceCase} />
         {type === 'visa' && <VisaStepsSection serviceCase={serviceCase} />}
         <Section title={t(isOwner ? 'cases.request' : 'advisor.request')}>

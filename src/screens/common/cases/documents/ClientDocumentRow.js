@@ -12,7 +12,7 @@ import { useFileUpload } from './useFileUpload';
 
 const ICON_TILE_SIZE = 40;
 
-export default function ClientDocumentRow({ document }) {
+export default function ClientDocumentRow({ document, personName }) {
   const { t } = useTranslation();
   const uploadFile = useUploadDocumentFile();
   const upload = useFileUpload(({ file, onProgress }) =>
@@ -52,7 +52,11 @@ export default function ClientDocumentRow({ document }) {
       trailing={renderTrailing()}
     >
       {isMissing && !upload.isRunning && (
-        <ReuseDocumentButton document={document} style={styles.link} />
+        <ReuseDocumentButton
+          document={document}
+          personName={personName}
+          style={styles.link}
+        />
       )}
       {status === 'uploaded' &&
         !upload.isRunning &&

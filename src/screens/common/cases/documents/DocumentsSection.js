@@ -92,7 +92,11 @@ export default function DocumentsSection({ serviceCase }) {
       {hasDocuments && (
         <Card isList>
           {documents.map(document => (
-            <Row key={document.id} document={document} />
+            <Row
+              key={document.id}
+              document={document}
+              personName={serviceCase.personName}
+            />
           ))}
         </Card>
       )}

@@ -1,3 +1,4 @@
+import { canReuseForHolder } from '@marsa/domain/cases';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../../components/Button';
 import SelectSheet from '../../../../components/sheets/SelectSheet';
@@ -13,7 +14,7 @@ import { showErrorToast } from '../../../../utils/toast';
 import { getDocumentName } from './documentText';
 
 /** Offers the files of the same kind that were accepted in other cases, and nothing when there is none. */
-export default function ReuseDocumentButton({ document, style }) {
+export default function ReuseDocumentButton({ document, personName, style }) {
   const { t } = useTranslation();
   const { formatTimestampDate } = useFormat();
   const { items = [] } = useDocuments({
@@ -30,7 +31,14 @@ export default function ReuseDocumentButton({ document, style }) {
       onError: error => showErrorToast(getErrorText(t, error)),
     },
   );
-  const sources = items.filter(source => source.caseId !== document.caseId);
+  const sources = items.filter(
+    source =>
+      source.caseId !== document.caseId &&
+      canReuseForHolder(
+        source.label ?? source.personName,
+        document.label ?? personName,
+      ),
+  );
   if (sources.length === 0) {
     return null;
   }
