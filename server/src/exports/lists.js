@@ -6,14 +6,26 @@ import { listTransactions } from '../ledger/queries.js';
 import { listUnpaidInvoices } from '../reports/aging.js';
 import { iterateItems } from './csv.js';
 
-/** `getRecord(item)` returns the cells by column name. */
+/** A translation costs more than the rest of a row, and a large export repeats the same few keys. */
+function memoizeTranslator(t) {
+  const textsByKey = new Map();
+  return key => {
+    if (!textsByKey.has(key)) {
+      textsByKey.set(key, t(key));
+    }
+    return textsByKey.get(key);
+  };
+}
+
+/** `getRecord(item, translate)` returns the cells by column name. */
 async function* generateRows(
   t,
   { columnNames, requestPage, getRecord = item => item },
 ) {
+  const translate = memoizeTranslator(t);
   yield columnNames.map(name => t(`exports.columns.${name}`));
   for await (const item of iterateItems(requestPage)) {
-    const record = getRecord(item);
+    const record = getRecord(item, translate);
     yield columnNames.map(name => record[name]);
   }
 }
@@ -34,20 +46,21 @@ export function generateTransactionRows({ pool }, { t, companyId, query }) {
     ],
     requestPage: paging =>
       listTransactions(pool, companyId, { ...query, ...paging }),
-    getRecord(transaction) {
+    getRecord(transaction, translate) {
       const { direction, amount, vatAmount, taxTreatment, source, receipt } =
         transaction;
       const applySign = value =>
         direction === 'income' ? value : negateAmount(value);
       return {
         ...transaction,
-        category: t(
+        category: translate(
           `exports.rows.${direction}_${getLedgerCategory(transaction)}`,
         ),
         amount: applySign(amount),
         vatAmount: applySign(vatAmount),
-        taxTreatment: taxTreatment && t(`exports.treatments.${taxTreatment}`),
-        source: t(`exports.sources.${source}`),
+        taxTreatment:
+          taxTreatment && translate(`exports.treatments.${taxTreatment}`),
+        source: translate(`exports.sources.${source}`),
         receiptName: receipt?.fileName,
       };
     },
@@ -78,9 +91,9 @@ export function generateInvoiceRows(dependencies, { t, companyId, query }) {
         { ...query, ...paging },
         clock.getCurrentDate(),
       ),
-    getRecord: invoice => ({
+    getRecord: (invoice, translate) => ({
       ...invoice,
-      status: t(
+      status: translate(
         `exports.statuses.${serializeInvoice(dependencies, invoice).status}`,
       ),
     }),
