@@ -206,3 +206,21 @@ test('a customer without invoices can be deleted', async ({
 
   await expect(phone.getText('No customers yet')).toBeVisible();
 });
+
+test("an advisor reads a client's invoice without its write actions", async ({
+  phone,
+  backend,
+}) => {
+  await phone.open(await backend.getSeededAdvisor());
+  await phone.press('Clients');
+  await phone.pressText('Palm Studio FZCO');
+  await phone.pressText('Invoices');
+  await phone.openTab('Overdue');
+
+  await phone.pressText(/^INV-/);
+
+  await expect(phone.getControl('View PDF')).toBeVisible();
+  await expect(
+    phone.getControl(/Record payment|Remind|Duplicate|More/),
+  ).toHaveCount(0);
+});
