@@ -76,6 +76,12 @@ test('explains that a company in formation cannot send invoices yet', async () =
   const phone = await createSignedInPhone({
     company: { status: 'in_formation', licenceExpiry: null },
   });
+  phone.server.addRecord(`${phone.companyPath}/cases`, {
+    type: 'free_zone_setup',
+    stage: 'submitted',
+    createdAt: '2026-06-01T06:00:00Z',
+    updatedAt: '2026-06-01T06:00:00Z',
+  });
   phone.start();
 
   await press('Invoices', 'tab');
