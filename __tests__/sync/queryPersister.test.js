@@ -67,6 +67,18 @@ test("stores a case's card without its person or form data", async () => {
   ]);
 });
 
+test("stores a deadline with its person's initials only", async () => {
+  const queryKey = getKey('deadlines', null);
+
+  const queryClient = await cacheAndRestart([
+    [queryKey, { items: [{ kind: 'visa', personName: 'Layla Mansour' }] }],
+  ]);
+
+  expect(queryClient.getQueryData(queryKey).items).toEqual([
+    { kind: 'visa', personName: 'LM' },
+  ]);
+});
+
 test('stores four pages of a list', async () => {
   const queryKey = getKey('invoices', 'list', {});
   const list = {

@@ -10,5 +10,5 @@ CREATE TABLE notifications (
   is_read boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX notifications_user ON notifications (user_id, sequence_number);
+CREATE INDEX notifications_user ON notifications (user_id, created_at, sequence_number);
 CREATE INDEX notifications_unread ON notifications (user_id, subject_id) WHERE NOT is_read;

@@ -1,10 +1,11 @@
 import { COMPANY_LIST_KEY } from '../hooks/queryKeys';
+import { getInitials } from '../utils/text';
 
 /** The allow-list of queries that reach storage, which is not encrypted. */
 
 const MAX_PAGE_COUNT = 4;
 const LIST_RESOURCES = ['customers', 'invoices', 'transactions'];
-const WHOLE_QUERIES = ['profile', 'unpaidTotals', 'deadlines'];
+const WHOLE_QUERIES = ['profile', 'unpaidTotals'];
 const CASE_CARD_FIELDS = [
   'id',
   'number',
@@ -24,6 +25,12 @@ const redactCase = serviceCase => ({
     CASE_CARD_FIELDS.map(name => [name, serviceCase[name]]),
   ),
   formData: { visaType: serviceCase.formData.visaType },
+});
+
+/** Initials tell two visa deadlines apart without storing a name. */
+const redactDeadline = ({ personName, ...deadline }) => ({
+  ...deadline,
+  personName: personName && getInitials(personName),
 });
 
 function limitPages(data, mapItem = item => item) {
@@ -48,6 +55,9 @@ export function selectPersistedData(queryKey, data) {
   }
   if (resource === 'cases' && kind === 'list') {
     return limitPages(data, redactCase);
+  }
+  if (resource === 'deadlines') {
+    return { ...data, items: data.items.map(redactDeadline) };
   }
   const isAllowed =
     WHOLE_QUERIES.includes(resource) ||

@@ -5,7 +5,7 @@ import {
   queryRows,
   sql,
 } from '../database/query.js';
-import { buildPage, isIntegerKey, parseCursor } from '../http/pagination.js';
+import { buildPage, isUuidKey, parseCursor } from '../http/pagination.js';
 
 const NOTIFICATION_COLUMNS = sql`
   notifications.id, company_id, legal_name AS company_name, type, params, is_read,
@@ -15,6 +15,10 @@ const NOTIFICATION_COLUMNS = sql`
 const buildVisibleSource = userId => sql`
   notifications JOIN companies ON companies.id = company_id
   WHERE user_id = ${userId} AND ${userId} IN (owner_id, advisor_id)`;
+
+const buildCursorCondition = ([id]) => sql`
+  AND (notifications.created_at, sequence_number) <
+    (SELECT created_at, sequence_number FROM notifications WHERE id = ${id})`;
 
 export function insertNotification(client, notification) {
   return queryRow(
@@ -34,14 +38,14 @@ export function findNotification(database, notificationId) {
 }
 
 export async function listNotifications(database, userId, { limit, cursor }) {
-  const sortKey = parseCursor(cursor, [isIntegerKey]);
+  const sortKey = parseCursor(cursor, [isUuidKey]);
   const rows = await queryRows(
     database,
     sql`
-    SELECT ${NOTIFICATION_COLUMNS}, ARRAY[sequence_number::text] AS sort_key
+    SELECT ${NOTIFICATION_COLUMNS}, ARRAY[notifications.id::text] AS sort_key
     FROM ${buildVisibleSource(userId)}
-      ${sortKey ? sql`AND sequence_number < ${sortKey[0]}` : empty}
-    ORDER BY sequence_number DESC
+      ${sortKey ? buildCursorCondition(sortKey) : empty}
+    ORDER BY notifications.created_at DESC, sequence_number DESC
     LIMIT ${limit + 1}`,
   );
   return buildPage(rows, limit);

@@ -28,6 +28,22 @@ test('a notification names its subject and company', async () => {
   );
 });
 
+test('pages notifications newest first, also within one instant', async () => {
+  const { owner, advisor } = await createParties();
+  const olderMessage = await sendMessage(advisor);
+  const newerMessage = await sendMessage(advisor);
+
+  const firstPage = await readBody(owner.root.get('/notifications?limit=1'));
+  const secondPage = await readBody(
+    owner.root.get(`/notifications?cursor=${firstPage.nextCursor}`),
+  );
+
+  assert.deepEqual(
+    [...firstPage.items, ...secondPage.items].map(({ subject }) => subject.id),
+    [newerMessage.threadId, olderMessage.threadId],
+  );
+});
+
 test('several unread messages of a thread notify once', async () => {
   const { owner, advisor } = await createParties();
   const { threadId } = await sendMessage(advisor);

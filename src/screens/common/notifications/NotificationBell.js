@@ -25,5 +25,5 @@ export default function NotificationBell() {
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: 3, end: 3 },
+  badge: { position: 'absolute', top: 2, start: 22 },
 });

@@ -4,12 +4,14 @@ import AppInput from '../../../components/AppInput';
 import AppText from '../../../components/AppText';
 import { colors } from '../../../styles/colors';
 import { sizes, spacing } from '../../../styles/spacing';
+import { getTextStyle } from '../../../styles/typography';
 
 const MAX_VISIBLE_LINES = 5;
 
 /** A multiline input that grows with its text: an invisible copy of the text sets its height. */
 export default function MessageInput({ value, onChangeText }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { lineHeight } = getTextStyle(i18n.language, 'subheading');
   return (
     <View style={styles.frame}>
       <AppText
@@ -28,7 +30,7 @@ export default function MessageInput({ value, onChangeText }) {
         textAlignVertical="top"
         value={value}
         onChangeText={onChangeText}
-        style={[StyleSheet.absoluteFill, styles.text]}
+        style={[StyleSheet.absoluteFill, styles.text, { lineHeight }]}
       />
     </View>
   );

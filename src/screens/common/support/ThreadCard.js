@@ -9,7 +9,20 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useUnreadMessageCount } from '../../../hooks/useMessages';
 import { useUser } from '../../../hooks/useSession';
 import { layout } from '../../../styles/layout';
+import { spacing } from '../../../styles/spacing';
 import { getThreadTitle } from './threadText';
+
+/** One line of a user's text, cut at its own end even when its language runs against the app's. */
+function PreviewLine({ prefix, text, ...textProps }) {
+  return (
+    <View style={styles.line}>
+      {prefix ? <AppText {...textProps}>{prefix}</AppText> : null}
+      <AppText {...textProps} numberOfLines={1} style={styles.preview}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
 
 export default function ThreadCard({ thread, onPress }) {
   const { t } = useTranslation();
@@ -29,30 +42,24 @@ export default function ThreadCard({ thread, onPress }) {
       )}
       <View style={styles.text}>
         <View style={layout.row}>
-          <AppText weight="bold" numberOfLines={1} style={layout.fill}>
-            {isAdvisor ? companyName : title}
-          </AppText>
+          <PreviewLine weight="bold" text={isAdvisor ? companyName : title} />
           <AppText variant="small" secondary>
             {formatRecentTime(lastSentAt)}
           </AppText>
         </View>
         {isAdvisor && title !== lastText && (
-          <AppText variant="caption" numberOfLines={1}>
-            {title}
-          </AppText>
+          <View style={layout.row}>
+            <PreviewLine variant="caption" text={title} />
+          </View>
         )}
         <View style={layout.row}>
-          <AppText
+          <PreviewLine
             variant="caption"
             weight={count > 0 ? 'bold' : 'regular'}
             secondary={count === 0}
-            numberOfLines={1}
-            style={layout.fill}
-          >
-            {lastSenderRole === role
-              ? t('support.ownLastText', { text: lastText })
-              : lastText}
-          </AppText>
+            prefix={lastSenderRole === role && t('support.ownPrefix')}
+            text={lastText}
+          />
           <CountBadge
             count={count}
             label={t('support.unreadCount', { count })}
@@ -65,4 +72,6 @@ export default function ThreadCard({ thread, onPress }) {
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
+  line: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  preview: { flexShrink: 1, writingDirection: 'auto' },
 });
