@@ -173,3 +173,14 @@ test('free zones filter by emirate and focus', async ({ phone, backend }) => {
   await expect(phone.getText('DIFC')).toBeHidden();
   await expect(phone.getText('KEZAD')).toBeHidden();
 });
+
+test('a return opens the tax tab of Books', async ({ phone, backend }) => {
+  await openServices(phone, await backend.createOwner());
+
+  await phone.press(/VAT return.*Due/);
+
+  await expect(phone.getControl('Tax', 'tab')).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+});

@@ -1,4 +1,3 @@
-import { countDaysBetween } from '@marsa/domain/dates';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Badge from '../../../../components/Badge';
@@ -7,15 +6,12 @@ import ListRow from '../../../../components/ListRow';
 import ScrollContent from '../../../../components/ScrollContent';
 import Section from '../../../../components/Section';
 import { useCompany } from '../../../../hooks/useCompanies';
-import { useFormat } from '../../../../hooks/useFormat';
-import { getCurrentDate } from '../../../../utils/currentDate';
 import { isRegistrationComplete } from '../availability';
 import { SERVICE_FORMS } from '../forms';
 import { SERVICE_ICONS } from '../serviceIcons';
 import FormationCatalogue from './FormationCatalogue';
 import SetupTiles from './SetupTiles';
-
-const MAX_COUNTDOWN_DAYS = 90;
+import { useServiceStatusTexts } from './useServiceStatusTexts';
 
 function ServiceRow({ type, subtitle }) {
   const { t } = useTranslation();
@@ -47,48 +43,51 @@ function ServiceRow({ type, subtitle }) {
   );
 }
 
-function getLicenceText(t, formatDate, licenceExpiry) {
-  const dayCount = countDaysBetween(getCurrentDate(), licenceExpiry);
-  if (dayCount < 0) {
-    return t('services.licenceExpired', { date: formatDate(licenceExpiry) });
-  }
-  return dayCount > 0 && dayCount <= MAX_COUNTDOWN_DAYS
-    ? t('services.licenceExpiresIn', { count: dayCount })
-    : t('services.licenceExpiresOn', { date: formatDate(licenceExpiry) });
+function ServiceList({ types, statusTexts }) {
+  return (
+    <Card isList>
+      {types.map(type => (
+        <ServiceRow key={type} type={type} subtitle={statusTexts[type]} />
+      ))}
+    </Card>
+  );
 }
 
-export default function CatalogueTab() {
+function LicensedCatalogue({ company }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const company = useCompany();
-  if (company.status === 'in_formation') {
-    return <FormationCatalogue />;
-  }
+  const statusTexts = useServiceStatusTexts(company);
   return (
     <ScrollContent>
       <Section title={t('services.groups.company')}>
         <SetupTiles />
-        <Card isList>
-          <ServiceRow
-            type="licence_renewal"
-            subtitle={getLicenceText(t, formatDate, company.licenceExpiry)}
-          />
-        </Card>
+        <ServiceList types={['licence_renewal']} statusTexts={statusTexts} />
       </Section>
       <Section title={t('services.groups.people')}>
-        <Card isList>
-          <ServiceRow type="visa" />
-          <ServiceRow type="emirates_id" />
-        </Card>
+        <ServiceList
+          types={['visa', 'emirates_id']}
+          statusTexts={statusTexts}
+        />
       </Section>
       <Section title={t('services.groups.tax')}>
-        <Card isList>
-          <ServiceRow type="vat_return" />
-          <ServiceRow type="ct_return" />
-          <ServiceRow type="vat_registration" />
-          <ServiceRow type="ct_registration" />
-        </Card>
+        <ServiceList
+          types={[
+            'vat_return',
+            'ct_return',
+            'vat_registration',
+            'ct_registration',
+          ]}
+          statusTexts={statusTexts}
+        />
       </Section>
     </ScrollContent>
+  );
+}
+
+export default function CatalogueTab() {
+  const company = useCompany();
+  return company.status === 'in_formation' ? (
+    <FormationCatalogue />
+  ) : (
+    <LicensedCatalogue company={company} />
   );
 }
