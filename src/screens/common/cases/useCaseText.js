@@ -1,17 +1,22 @@
-import { getCaseTurn } from '@marsa/domain/cases';
 import { useTranslation } from 'react-i18next';
 import { useIsOwner } from '../../../hooks/useSession';
 import { usePeriodText } from '../../client/tax/usePeriodText';
+
+function getNextStepName({ stage, missingDocumentCount }) {
+  if (stage === 'submitted' && missingDocumentCount > 0) {
+    return 'documents_missing';
+  }
+  return stage === 'awaiting_documents' && missingDocumentCount === 0
+    ? 'documents_uploaded'
+    : stage;
+}
 
 /** Returns a case's `title`, its `subject` (a trade name, a person or a tax period, if any) and its `nextStep` for the current user. */
 export function useCaseText(serviceCase) {
   const { t } = useTranslation();
   const { formatRange } = usePeriodText();
   const isOwner = useIsOwner();
-  const { type, stage, formData, personName } = serviceCase;
-  const hasAllDocuments =
-    stage === 'awaiting_documents' && getCaseTurn(serviceCase) === 'advisor';
-  const stepName = hasAllDocuments ? 'documents_uploaded' : stage;
+  const { type, formData, personName } = serviceCase;
   return {
     title: t(
       type === 'visa'
@@ -22,6 +27,8 @@ export function useCaseText(serviceCase) {
       personName ??
       formData.tradeNames?.[0] ??
       (formData.snapshot && formatRange(formData.snapshot)),
-    nextStep: t(`${isOwner ? 'cases' : 'advisor'}.nextSteps.${stepName}`),
+    nextStep: t(
+      `${isOwner ? 'cases' : 'advisor'}.nextSteps.${getNextStepName(serviceCase)}`,
+    ),
   };
 }
