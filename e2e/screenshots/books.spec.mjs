@@ -1,3 +1,4 @@
+import { HEIC_FILE } from '../../server/test/support/files.js';
 import { test } from '../support/screenshotFixtures.mjs';
 
 async function openBooks(phone, t, actor) {
@@ -76,4 +77,38 @@ test('reports', async ({ phone, backend, t, capture }) => {
   await capture('invoice-aging');
   await openRow(phone, t('reports.totalUnpaid'));
   await capture('unpaid-invoices');
+});
+
+test('refused receipt', async ({ phone, backend, t, capture }) => {
+  await openBooks(phone, t, await backend.createOwner());
+  await phone.press(t('books.addTransaction'));
+  await phone.fill(t('books.amount'), '999,999,999.99');
+  await phone.select(
+    t('books.category'),
+    t('books.categories.expense.rent.title'),
+  );
+  await phone.pressText(t('books.attachReceipt'));
+  await phone.attachFile({
+    name: 'receipt.jpg',
+    mimeType: 'image/jpeg',
+    buffer: HEIC_FILE,
+  });
+  await phone.getText('receipt.jpg').waitFor();
+  await phone.press(t('common.save'));
+  await phone.getText(t('books.editTransaction')).waitFor();
+  await capture('receipt-refused');
+  await phone.press(t('common.back'));
+  await phone.getText(t('books.availableCash')).waitFor();
+  await capture('ledger-large-amount');
+});
+
+test("a client's books", async ({ phone, backend, t, capture }) => {
+  await phone.open(await backend.getSeededAdvisor());
+  await phone.press(t('advisor.clients'));
+  await phone.pressText('Palm Studio FZCO');
+  await phone.pressText(t('books.title'));
+  await capture('client-books');
+  await phone.fill(t('books.search'), 'Studio rent');
+  await phone.page.getByText('Studio rent').first().click();
+  await capture('transaction-details');
 });

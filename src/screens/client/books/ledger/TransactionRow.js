@@ -18,6 +18,7 @@ export default function TransactionRow({ transaction }) {
   const { amount, description, counterparty, syncState } = transaction;
   const isIncome = transaction.direction === 'income';
   const categoryTitle = getCategoryTitle(t, transaction);
+  const title = description ?? categoryTitle;
   const route = getSourceRoute(transaction) ?? {
     name: 'TransactionEditor',
     params: { transactionId: transaction.id },
@@ -39,8 +40,8 @@ export default function TransactionRow({ transaction }) {
     <ListRow
       icon={getCategoryIcon(transaction)}
       tone={isIncome ? 'success' : 'neutral'}
-      title={description ?? categoryTitle}
-      subtitle={[description && categoryTitle, counterparty]
+      title={title}
+      subtitle={[title !== categoryTitle && categoryTitle, counterparty]
         .filter(Boolean)
         .join(' · ')}
       trailing={trailing}
