@@ -61,8 +61,3 @@ input[type='date'] {
   flex: 1;
   border: 0;
 }
-
-.pdf-page {
-  margin: 12px;
-  box-shadow: 0 1px 4px rgb(0 0 0 / 18%);
-}

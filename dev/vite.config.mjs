@@ -1,6 +1,5 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
-import { pdfPagePlugin } from './pdfPagePlugin.mjs';
 
 // Lets UI libraries resolve their own web builds. The app has no such files.
 const EXTENSIONS = [
@@ -44,7 +43,7 @@ export default defineConfig(({ mode }) => {
     root: fileURLToPath(new URL('.', import.meta.url)),
     cacheDir: '../.vite',
     clearScreen: false,
-    plugins: [jsxInJsPlugin, pdfPagePlugin],
+    plugins: [jsxInJsPlugin],
     define,
     resolve: {
       alias: { 'react-native': 'react-native-web' },

@@ -9,6 +9,8 @@ import {
 import { createTransaction } from '../../server/test/support/ledger.js';
 import { test } from '../support/screenshotFixtures.mjs';
 
+// Chromium's PDF viewer gives no signal when it has drawn a page.
+const FILE_RENDER_MS = 2000;
 const ICON_FILE = await readFile(
   new URL(
     '../../ios/Marsa/Images.xcassets/AppIcon.appiconset/AppIcon.png',
@@ -57,11 +59,8 @@ for (const [name, fileName, buffer] of [
     await phone.openTab(t('books.title'));
     await phone.pressText('Office rent');
     await phone.pressText(fileName);
-    await phone.page
-      .getByRole('img', { name: fileName })
-      .or(phone.page.getByText(t('files.previewFailedTitle')))
-      .first()
-      .waitFor();
+    await phone.getControl(t('files.share')).waitFor();
+    await phone.page.waitForTimeout(FILE_RENDER_MS);
     await capture(`file-preview-${name}`);
   });
 }
