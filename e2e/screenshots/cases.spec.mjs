@@ -69,6 +69,7 @@ test('reuse', async ({ phone, backend, t, capture }) => {
 test('formation', async ({ phone, backend, t, capture }) => {
   const { owner, advisor, serviceCase } = await startFormation(backend);
   await phone.open(owner);
+  await phone.getText(t('cases.stages.submitted')).waitFor();
   await capture('home-formation');
   await phone.pressText(t('services.types.free_zone_setup.title'));
   await phone.press(t('cases.cancel.action'));
@@ -78,6 +79,7 @@ test('formation', async ({ phone, backend, t, capture }) => {
     note: 'All three trade names are taken. Please propose new ones.',
   });
   await phone.open(owner);
+  await phone.getText(t('cases.formation.restartTitle')).waitFor();
   await capture('home-formation-rejected');
   await phone.pressText(t('services.types.free_zone_setup.title'));
   await capture('case-rejected');

@@ -16,3 +16,7 @@ export function getInitials(name) {
     .join('')
     .toUpperCase();
 }
+
+/** Joins the present `parts`. The Arabic separator has a direction mark, so that a Latin name never captures the day of a following date. */
+export const joinDetails = (t, parts) =>
+  parts.filter(Boolean).join(t('cases.separator'));

@@ -174,6 +174,9 @@ export async function seedCases(context) {
     context.setDate(addDays(context.currentDate, -ageDays));
   await seedCompletedRegistration(context, setAge);
   await seedSetupInReview(context, setAge);
+  for (const actor of [context.owner, context.advisor]) {
+    await readBody(actor.root.post('/notifications/read', {}));
+  }
   await seedVisaAwaitingDocuments(context, setAge);
   await seedApprovedVisa(context, setAge);
   await seedSubmittedRenewal(context, setAge);

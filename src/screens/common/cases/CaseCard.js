@@ -6,7 +6,7 @@ import {
 } from '@marsa/domain/cases';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
@@ -14,6 +14,8 @@ import SegmentedProgress from '../../../components/SegmentedProgress';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
+import { spacing } from '../../../styles/spacing';
+import { joinDetails } from '../../../utils/text';
 import { SERVICE_ICONS } from '../../client/services/serviceIcons';
 import StageBadge from './StageBadge';
 import { useCaseText } from './useCaseText';
@@ -33,13 +35,15 @@ export default function CaseCard({ serviceCase }) {
     <Card onPress={() => navigation.navigate('CaseDetail', { caseId: id })}>
       <View style={layout.row}>
         <IconTile {...SERVICE_ICONS[type]} />
-        <View style={layout.fill}>
-          <AppText weight="bold">{title}</AppText>
-          <AppText variant="caption" secondary>
-            {subtitleParts.filter(Boolean).join(' · ')}
-          </AppText>
+        <View style={[layout.fill, layout.spreadRow, styles.summary]}>
+          <View style={styles.text}>
+            <AppText weight="bold">{title}</AppText>
+            <AppText variant="caption" secondary>
+              {joinDetails(t, subtitleParts)}
+            </AppText>
+          </View>
+          <StageBadge stage={stage} />
         </View>
-        <StageBadge stage={stage} />
       </View>
       {isOpen && (
         <>
@@ -62,3 +66,9 @@ export default function CaseCard({ serviceCase }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { rowGap: spacing.xs },
+  // On a narrow screen the badge wraps below the text instead of squeezing it.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -7,18 +7,23 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useUser } from '../../../hooks/useSession';
 import { colors } from '../../../styles/colors';
 import { radius, spacing } from '../../../styles/spacing';
+import { joinDetails } from '../../../utils/text';
 import TimelineItem from './TimelineItem';
 import { useCaseText } from './useCaseText';
 
 function EventNote({ event }) {
+  const { t } = useTranslation();
   const { formatTimestampDate } = useFormat();
   return (
     <View style={styles.note}>
-      <AppText variant="caption">{event.note}</AppText>
+      <AppText variant="caption" style={styles.noteText}>
+        {event.note}
+      </AppText>
       <AppText variant="small" secondary>
-        {[event.authorName, formatTimestampDate(event.createdAt)]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinDetails(t, [
+          event.authorName,
+          formatTimestampDate(event.createdAt),
+        ])}
       </AppText>
     </View>
   );
@@ -67,6 +72,7 @@ export default function CaseTimeline({ serviceCase }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
+  noteText: { writingDirection: 'auto' },
   note: {
     gap: 2,
     padding: spacing.sm,

@@ -10,6 +10,7 @@ import {
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSheet } from '../../../../hooks/useSheet';
 import { getErrorText } from '../../../../utils/errorText';
+import { joinDetails } from '../../../../utils/text';
 import { showErrorToast } from '../../../../utils/toast';
 import { getDocumentName } from './documentText';
 
@@ -60,13 +61,11 @@ export default function ReuseDocumentButton({ document, personName, style }) {
         options={sources.map(source => ({
           value: source.id,
           label: source.fileName,
-          description: [
+          description: joinDetails(t, [
             source.label ?? source.personName,
             t(`services.types.${source.caseType}.title`),
             formatTimestampDate(source.uploadedAt),
-          ]
-            .filter(Boolean)
-            .join(' · '),
+          ]),
           icon: 'file-check-outline',
           tone: 'success',
         }))}
