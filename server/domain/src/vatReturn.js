@@ -30,7 +30,7 @@ const buildTotals = getAmount =>
 /** A missing amount counts as zero. */
 export const sumVatTotals = totalsList =>
   buildTotals(name =>
-    sumAmounts(totalsList.map(totals => totals[name] ?? ZERO_AMOUNT)),
+    sumAmounts(totalsList.flatMap(totals => totals[name] ?? [])),
   );
 
 export const subtractVatTotals = (minuend, subtrahend) =>

@@ -77,13 +77,15 @@ const CORRECTION_SEGMENT_LOADERS = {
     listDisclosureCoverage(database, period.id),
 };
 
+/** The planner assumes that `<@` matches few rows and would sort the whole quarter, so the condition negates the complement. */
 function buildSegmentCondition(periods, { sourcePeriodId, lineIds }) {
   const { start, end } = periods.find(({ id }) => id === sourcePeriodId);
   const isFirstPeriod = sourcePeriodId === periods[0].id;
   return sql`(
     date BETWEEN ${isFirstPeriod ? EARLIEST_DATE : start} AND ${end}
     AND (date >= ${start} OR treatment = ANY(${PRE_REGISTRATION_TREATMENTS}))
-    AND id >= coalesce(lower(${lineIds}::int8multirange), 0) AND id <@ ${lineIds}::int8multirange
+    AND id >= coalesce(lower(${lineIds}::int8multirange), 0)
+    AND NOT id <@ ('{(,)}'::int8multirange - ${lineIds}::int8multirange)
   )`;
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
@@ -11,7 +11,7 @@ import BottomSheet from '../../../components/sheets/BottomSheet';
 import { useAction } from '../../../hooks/useAction';
 import { useCreateCase } from '../../../hooks/useCases';
 import { useUpdateFilingSnapshot } from '../../../hooks/useTax';
-import { spacing } from '../../../styles/spacing';
+import { layout } from '../../../styles/layout';
 import { showToast } from '../../../utils/toast';
 import KeyFigures from './KeyFigures';
 import { usePeriodText } from './usePeriodText';
@@ -62,7 +62,7 @@ export default function FilingSheet({ summary, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={layout.stack}>
         <KeyFigures
           figures={figures}
           previousAmount={isUpdate ? summary.amountDue : undefined}
@@ -84,7 +84,3 @@ export default function FilingSheet({ summary, onClose }) {
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-});
