@@ -89,19 +89,23 @@ function buildSegmentCondition(periods, { sourcePeriodId, lineIds }) {
   )`;
 }
 
-function restrictToSegments({ condition, isCredit }, periods, segments) {
+function restrictToSegments(
+  { condition, isCredit },
+  { period, periods },
+  segments,
+) {
   const segmentConditions = [
     sql`false`,
     ...segments.map(segment => buildSegmentCondition(periods, segment)),
   ];
   return {
-    condition: sql`${condition} AND (${join(segmentConditions, ' OR ')})`,
+    condition: sql`${condition} AND date <= ${period.end} AND (${join(segmentConditions, ' OR ')})`,
     isCredit,
   };
 }
 
 async function buildGroup(scope, groupName) {
-  const { period, periods } = scope;
+  const { period } = scope;
   if (DATED_GROUPS[groupName]) {
     const { condition, isCredit } = DATED_GROUPS[groupName];
     return {
@@ -115,12 +119,12 @@ async function buildGroup(scope, groupName) {
   return BOX_GROUPS[groupName]
     ? restrictToSegments(
         BOX_GROUPS[groupName],
-        periods,
+        scope,
         await listReturnSegments(scope),
       )
     : restrictToSegments(
         CORRECTION_GROUP,
-        periods,
+        scope,
         await CORRECTION_SEGMENT_LOADERS[groupName](scope),
       );
 }

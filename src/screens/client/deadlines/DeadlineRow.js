@@ -12,6 +12,7 @@ import { getCurrentDate } from '../../../utils/currentDate';
 import { usePeriodText } from '../tax/usePeriodText';
 import { getDeadlineAction } from './deadlineActions';
 
+const NO_BREAK_SPACE = '\u00A0';
 const EXPIRY_KINDS = ['licence', 'visa', 'emirates_id'];
 
 function getCountdownText(t, kind, daysLeft) {
@@ -45,7 +46,7 @@ export default function DeadlineRow({ deadline, onExplain }) {
   const rowProps = {
     leading: <CountdownRing daysLeft={daysLeft} />,
     title,
-    subtitle: `${getCountdownText(t, kind, daysLeft)} · ${formatShortDate(dueDate)}`,
+    subtitle: `${getCountdownText(t, kind, daysLeft)} · ${formatShortDate(dueDate).replace(/ /g, NO_BREAK_SPACE)}`,
     subtitleColor: daysLeft < 0 ? colors.danger : undefined,
   };
   if (prompt) {
