@@ -92,12 +92,11 @@ export async function seedDatabaseOnce(serverDependencies) {
   await seedInvoices(context);
 
   await seedPeople(context);
+  await seedTax(context);
   await seedCases(context);
   await seedAppointments(context);
 
   await seedMessages(context);
-
-  await seedTax(context);
 
   await markPastEmailsSent(context);
 

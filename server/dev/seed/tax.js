@@ -4,6 +4,17 @@ import { PDF_FILE } from '../../test/support/files.js';
 import { readBody } from '../actors.js';
 import { fileReturn, getTaxSummary, listTaxPeriods } from '../taxActions.js';
 
+async function markFilingNotificationsRead(actor) {
+  const { items } = await readBody(
+    actor.get('/notifications').query({ limit: 100 }),
+  );
+  for (const { id } of items.filter(
+    ({ params }) => params.caseType === 'vat_return',
+  )) {
+    await readBody(actor.post('/notifications/read', { id }));
+  }
+}
+
 /** Files and settles every VAT quarter before the last one that has ended. */
 export async function seedTax({ owner, advisor, currentDate, setDate }) {
   setDate(currentDate);
@@ -26,4 +37,6 @@ export async function seedTax({ owner, advisor, currentDate, setDate }) {
       );
     }
   }
+  await markFilingNotificationsRead(owner.root);
+  await markFilingNotificationsRead(advisor.root);
 }
