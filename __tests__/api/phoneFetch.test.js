@@ -58,7 +58,8 @@ test.each([
 
 test.each([
   [422, '{"code":"validation_failed"}', 'validation_failed'],
-  [502, '<h1>Bad Gateway</h1>', 'internal_error'],
+  [500, '<h1>Server Error</h1>', 'internal_error'],
+  [502, '<h1>Bad Gateway</h1>', 'offline'],
   [0, '', 'offline'],
 ])('rejects status %i and body "%s" with %s', async (status, text, code) => {
   stubXhr(status, text);

@@ -1,6 +1,7 @@
 import createOpenApiClient, { defaultPathSerializer } from 'openapi-fetch';
 
 export const REQUEST_TIMEOUT_MS = 15000;
+const GATEWAY_STATUSES = [502, 503, 504];
 
 /** `status` is 0 when no response arrived. `fields` holds error codes by field path. */
 export class ApiError extends Error {
@@ -83,9 +84,13 @@ export function createApiClient({ baseUrl, files, getToken, onUnauthorized }) {
     if (status === 401 && token === getToken()) {
       onUnauthorized();
     }
+    // A proxy in front of a stopped server answers without one of the API's error codes.
+    const fallbackCode = GATEWAY_STATUSES.includes(status)
+      ? 'offline'
+      : 'internal_error';
     throw new ApiError({
       status,
-      code: body?.code ?? 'internal_error',
+      code: body?.code ?? fallbackCode,
       message: `${description} returned ${status}`,
       fields: body?.fields,
     });

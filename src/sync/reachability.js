@@ -1,11 +1,6 @@
-import { createOfflineError } from '../api/client';
 import { reachabilityChanged } from '../redux/slices/syncSlice';
 
 const PROBE_INTERVAL_MS = 3000;
-
-/** A proxy in front of a stopped server answers 502, 503 or 504 without one of the API's error codes. */
-const isGatewayError = ({ status, code }) =>
-  [502, 503, 504].includes(status) && code === 'internal_error';
 
 /** Returns `apiClient` with every outcome recorded in the store, so that a silent server counts as offline. */
 export function trackReachability(apiClient, store) {
@@ -22,10 +17,7 @@ export function trackReachability(apiClient, store) {
         const body = await sendRequest(...args);
         setReachable(true);
         return body;
-      } catch (cause) {
-        const error = isGatewayError(cause)
-          ? createOfflineError(cause.message)
-          : cause;
+      } catch (error) {
         setReachable(error.code !== 'offline');
         throw error;
       }
