@@ -12,6 +12,8 @@ import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 
+const MAX_STEP_COUNT = 22;
+
 const pickLast = (records, index) => records.at(-1 - (index % records.length));
 
 /** A step that a business rule refuses changes nothing, which is part of the scenario. */
@@ -88,6 +90,17 @@ const stepArbitrary = fc.record({
   date: fc.constantFrom('2027-01-01', '2027-03-31', '2027-04-01', '2027-09-30'),
 });
 
+/** Random steps rarely reach a reconfirmation or a recorded disclosure. */
+const CORRECTION_SCENARIO = [
+  { name: 'request', index: 0 },
+  { name: 'sale', index: 0, date: '2027-03-31' },
+  { name: 'reconfirm', index: 0 },
+  { name: 'fileElsewhere', index: 1 },
+  { name: 'sale', index: 1, date: '2027-04-01' },
+  { name: 'disclose', index: 1 },
+  { name: 'expense', index: 1, date: '2027-04-01' },
+];
+
 async function playSteps(steps) {
   const state = {
     ...(await createTaxYear(server)),
@@ -100,7 +113,7 @@ async function playSteps(steps) {
       state.quarters[step.index],
     );
     // Distinct powers of two, so that no set of different entries sums to zero.
-    const net = 20 * 2 ** stepIndex;
+    const net = 20 * 2 ** (MAX_STEP_COUNT - stepIndex);
     const response = await STEPS[step.name](state, { ...step, summary, net });
     assert.ok(!(response?.status >= 500), response?.text);
   }
@@ -150,7 +163,7 @@ async function listVatLines(companyId) {
 
 test('reports every VAT entry in exactly one return or disclosure', async () => {
   const property = fc.asyncProperty(
-    fc.array(stepArbitrary, { minLength: 18, maxLength: 22 }),
+    fc.array(stepArbitrary, { minLength: 18, maxLength: MAX_STEP_COUNT }),
     async steps => {
       const state = await playSteps(steps);
 
@@ -174,5 +187,10 @@ test('reports every VAT entry in exactly one return or disclosure', async () => 
       }
     },
   );
-  await fc.assert(property, { seed: 201, numRuns: 8, endOnFailure: true });
+  await fc.assert(property, {
+    seed: 201,
+    numRuns: 8,
+    endOnFailure: true,
+    examples: [[CORRECTION_SCENARIO]],
+  });
 });

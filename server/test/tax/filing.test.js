@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { readBody } from '../../dev/actors.js';
-import { advanceCase, changeStage } from '../../dev/caseActions.js';
+import {
+  advanceCase,
+  changeStage,
+  completeCase,
+} from '../../dev/caseActions.js';
 import {
   fileReturn,
   getTaxSummary,
@@ -10,6 +14,7 @@ import {
   postFilingRequest,
   requestFiling,
 } from '../../dev/taxActions.js';
+import { createCase, createParties } from '../support/cases.js';
 import { PDF_FILE } from '../support/files.js';
 import { createSentInvoice } from '../support/invoices.js';
 import { createTransaction } from '../support/ledger.js';
@@ -242,5 +247,29 @@ test('regenerates only the periods after the last requested one', async () => {
   assert.deepEqual(
     (await listTaxPeriods(owner, 'vat')).map(({ end }) => end),
     ['2027-03-31', '2027-05-31', '2027-08-31', '2027-11-30'],
+  );
+});
+
+test('starts VAT periods when a registration case is completed', async () => {
+  const { owner, advisor } = await createParties(server, {
+    vatRegistered: false,
+  });
+  const serviceCase = await createCase(owner, 'vat_registration', {
+    pastTurnover: '400000',
+    expectedTurnover: '40000',
+    businessDescription: 'Design',
+    signatoryName: 'Layla Mansour',
+  });
+  const result = {
+    trn: '100482130000003',
+    vatRegistrationDate: '2027-06-01',
+    vatPeriodEnd: '2027-09-30',
+  };
+
+  await readBody(completeCase(advisor, serviceCase, result, PDF_FILE));
+
+  assert.deepEqual(
+    (await listTaxPeriods(owner, 'vat')).map(({ start, end }) => [start, end]),
+    [['2027-06-01', '2027-09-30']],
   );
 });
