@@ -12,6 +12,11 @@ export async function createActor({ pool, clock }, agent, profile) {
   });
   // Dated far ahead, so that the session outlives any clock that a test or the seed sets.
   const token = await createSession(pool, user.id, new Date('2099-01-01'));
+  return bindActor(agent, { user, token });
+}
+
+/** Returns an HTTP client that sends `token` through `agent`. */
+export function bindActor(agent, { user, token }) {
   return {
     user,
     token,

@@ -6,14 +6,14 @@ export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ??
   'postgres://postgres:postgres@localhost:5432/marsa_dev';
 
-const getDatabaseName = databaseUrl =>
+export const getDatabaseName = databaseUrl =>
   decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
 function replaceDatabaseName(databaseUrl, databaseName) {
   return Object.assign(new URL(databaseUrl), { pathname: databaseName }).href;
 }
 
-async function runOnMaintenanceDatabase(databaseUrl, callback) {
+export async function runOnMaintenanceDatabase(databaseUrl, callback) {
   const pool = new pg.Pool({
     connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
   });

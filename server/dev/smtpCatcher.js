@@ -8,12 +8,14 @@ export function findSignInCode(email) {
 
 /**
  * Starts a loopback SMTP server that keeps every e-mail in `emails`, newest first.
- * `getRefusalCode(address)` can return an SMTP reply code that refuses a recipient.
+ * `getRefusalCode(address)` can return an SMTP reply code that refuses a recipient, and
+ * `waitForAcceptance()` can delay the reply.
  */
 export async function startSmtpCatcher({
   port = 0,
   onEmail,
   getRefusalCode,
+  waitForAcceptance,
 } = {}) {
   const emails = [];
   async function storeEmail(stream) {
@@ -36,7 +38,8 @@ export async function startSmtpCatcher({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onRcptTo({ address }, _session, callback) {
+    async onRcptTo({ address }, _session, callback) {
+      await waitForAcceptance?.();
       const responseCode = getRefusalCode?.(address);
       callback(
         responseCode &&

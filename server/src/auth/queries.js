@@ -78,3 +78,8 @@ export async function deleteSession(database, tokenHash) {
     sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`,
   );
 }
+
+export async function deleteExpiredCredentials(database, currentTime) {
+  await queryRow(database, sql`DELETE FROM sessions WHERE expires_at <= ${currentTime}`);
+  await queryRow(database, sql`DELETE FROM sign_in_codes WHERE expires_at <= ${currentTime}`);
+}

@@ -1,6 +1,8 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Frees the company lock of an instance that lost its network in the middle of a SQL transaction.
+const BEGIN_STATEMENT = "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '60s'";
 
 const types = new pg.TypeOverrides();
 // pg would otherwise parse a calendar date as local midnight.
@@ -11,6 +13,8 @@ export function createPool(databaseUrl, logger) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: 16,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,
   });
   // Without listeners, a dropped connection is an unhandled "error" event that ends the process.
@@ -38,7 +42,7 @@ export async function runInTransaction(pool, callback) {
   const client = await pool.connect();
   let isConnectionBroken = false;
   try {
-    await client.query('BEGIN');
+    await client.query(BEGIN_STATEMENT);
     const result = await callback(client);
     await client.query('COMMIT');
     return result;

@@ -8,17 +8,9 @@ import {
 import { fileTypeFromBuffer } from 'file-type';
 import {
   createRuleError,
-  createUnavailableError,
   createValidationError,
 } from '../http/errors.js';
-
-function throwStoreError(cause) {
-  throw createUnavailableError(
-    'file_store_unavailable',
-    'The file store failed',
-    cause,
-  );
-}
+import { throwStoreError } from './errors.js';
 
 /** Detects the type by content. A damaged header counts as an unknown type. */
 async function detectMime(buffer) {

@@ -1,4 +1,5 @@
 import { MAX_FILE_SIZE_BYTES } from '@marsa/domain/uploads';
+import { isConnectionError } from '../database/errors.js';
 import {
   ApiError,
   createNotFoundError,
@@ -89,16 +90,20 @@ function convertError(error) {
       error.message,
     );
   }
+  if (isConnectionError(error)) {
+    return new ApiError(503, 'database_unavailable', 'PostgreSQL is unavailable');
+  }
   return new ApiError(500, 'internal_error', 'Internal server error');
 }
 
-export function handleError(error, request, response, next) {
+export function handleError(error, request, response, _next) {
   const { status, code, message, fields } = convertError(error);
   if (status >= 500) {
     request.log.error({ error }, 'Request failed');
   }
   if (response.headersSent) {
-    next(error);
+    // Express's own handler would print the error's message, which can quote user data.
+    response.destroy();
     return;
   }
   response.status(status).json({ code, message, fields });

@@ -1,91 +1,62 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { readBody } from '../../dev/actors.js';
 import { listOperations, sendExample } from '../support/contract.js';
-import { recordFactories } from '../support/recordFactories.js';
+import { createTenant } from '../support/tenant.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
 const operations = await listOperations();
+const userWithoutCompany = await server.createUser();
 
-async function createTenant(operation) {
-  const owner = await server.createOwner();
-  const advisor = await server.createAdvisor(owner);
-  const ids = {};
-  for (const name of operation.pathParameters) {
-    assert.ok(
-      recordFactories[name],
-      `recordFactories has no factory for path parameter "${name}"`,
-    );
-    ids[name] = await recordFactories[name]({ server, owner, advisor, ids });
-  }
-  return {
-    ids,
-    companyId: owner.company.id,
-    client: owner.root,
-    advisor: advisor.root,
-  };
+async function createFixture(pathParameters) {
+  const tenant = await createTenant(server, pathParameters);
+  const otherTenant = await createTenant(server, pathParameters);
+  const formerTenant = await createTenant(server, pathParameters);
+  await readBody(formerTenant.advisor.post('/hand-over', { advisorId: otherTenant.advisor.user.id }));
+  return { tenant, otherTenant, formerTenant };
 }
 
-async function assertStatus(actor, operation, ids, expectedStatus) {
-  const response = await sendExample(actor, operation, ids);
-  assert.equal(response.status, expectedStatus, response.text);
-}
+// A refused request changes nothing, so operations with the same path parameters share their records.
+const fixturesByParameters = {};
+const getFixture = ({ pathParameters }) =>
+  (fixturesByParameters[pathParameters] ??= createFixture(pathParameters));
 
 for (const operation of operations.filter(({ isPublic }) => !isPublic)) {
-  describe(`${operation.method.toUpperCase()} ${operation.path}`, () => {
+  describe(operation.name, () => {
     const { pathParameters, roles } = operation;
 
-    test('rejects a request without a session', async () => {
-      const { ids } = await createTenant(operation);
+    /** `selectRequest(fixture)` returns the actor and the path ids. */
+    function testStatus(name, expectedStatus, selectRequest) {
+      test(name, async () => {
+        const [actor, ids] = selectRequest(await getFixture(operation));
 
-      await assertStatus(server.agent, operation, ids, 401);
-    });
+        const response = await sendExample(actor, operation, ids);
 
-    for (const role of ['client', 'advisor'].filter(
-      name => !roles.includes(name),
-    )) {
-      test(`rejects the company's ${role} for the wrong role`, async () => {
-        const tenant = await createTenant(operation);
-
-        await assertStatus(tenant[role], operation, tenant.ids, 403);
+        assert.equal(response.status, expectedStatus, response.text);
       });
+    }
+
+    testStatus('rejects a request without a session', 401, ({ tenant }) => [server.agent, tenant.ids]);
+
+    for (const role of ['client', 'advisor']) {
+      if (!roles.includes(role)) {
+        testStatus(`rejects the company's ${role} for the wrong role`, 403, ({ tenant }) => [tenant.actorsByRole[role], tenant.ids]);
+      } else if (pathParameters.length > 0) {
+        testStatus(`hides the record from another company's ${role}`, 404, ({ tenant, otherTenant }) => [otherTenant.actorsByRole[role], tenant.ids]);
+      }
     }
 
     if (pathParameters.includes('companyId')) {
-      test('hides the company from a user without a company', async () => {
-        const { ids } = await createTenant(operation);
-
-        await assertStatus(await server.createUser(), operation, ids, 404);
-      });
+      testStatus('hides the company from a user without a company', 404, ({ tenant }) => [userWithoutCompany, tenant.ids]);
+      testStatus('hides the company from its advisor after a hand-over', 404, ({ formerTenant }) => [formerTenant.actorsByRole.advisor, formerTenant.ids]);
     }
 
-    for (const role of pathParameters.length > 0 ? roles : []) {
-      test(`hides the record from another company's ${role}`, async () => {
-        const [tenant, otherTenant] = [
-          await createTenant(operation),
-          await createTenant(operation),
-        ];
-
-        await assertStatus(otherTenant[role], operation, tenant.ids, 404);
-      });
-    }
-
-    for (const name of pathParameters.length > 1
-      ? pathParameters.slice(1)
-      : []) {
-      test(`hides another company's ${name} under the caller's own company`, async () => {
-        const [tenant, otherTenant] = [
-          await createTenant(operation),
-          await createTenant(operation),
-        ];
-
-        await assertStatus(
-          tenant[roles[0]],
-          operation,
-          { ...tenant.ids, [name]: otherTenant.ids[name] },
-          404,
-        );
-      });
+    for (const name of pathParameters.slice(1)) {
+      testStatus(`hides another company's ${name} under the caller's own company`, 404, ({ tenant, otherTenant }) => [
+        tenant.actorsByRole[roles[0]],
+        { ...tenant.ids, [name]: otherTenant.ids[name] },
+      ]);
     }
   });
 }

@@ -1,5 +1,6 @@
 import SwaggerParser from '@apidevtools/swagger-parser';
 import { CONTRACT_PATH } from '../../src/http/contract.js';
+import { PNG_FILE } from './files.js';
 
 const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 
@@ -7,8 +8,11 @@ function describeOperation(path, method, operation) {
   const requiredQuery = (operation.parameters ?? []).filter(
     parameter => parameter.in === 'query' && parameter.required,
   );
+  const content = operation.requestBody?.content ?? {};
+  const [media] = Object.values(content);
   return {
     ...operation,
+    name: `${method.toUpperCase()} ${path}`,
     path,
     method,
     isPublic: operation.security?.length === 0,
@@ -19,7 +23,9 @@ function describeOperation(path, method, operation) {
     exampleQuery: Object.fromEntries(
       requiredQuery.map(parameter => [parameter.name, parameter.example]),
     ),
-    exampleBody: operation.requestBody?.content['application/json']?.example,
+    isUpload: 'multipart/form-data' in content,
+    bodySchema: media?.schema,
+    exampleBody: media?.example,
   };
 }
 
@@ -33,14 +39,15 @@ export async function listOperations() {
   );
 }
 
-/** Sends the operation's example request, with path parameters from `ids`. An upload gets a small PDF. */
-export function sendExample(actor, operation, ids) {
+/** Sends `query` and `body` to the operation, with path parameters from `ids`. An upload gets `file`. */
+export function sendRequest(actor, operation, { ids, query, body, file = PNG_FILE }) {
   const path = operation.path.replace(/{(\w+)}/g, (_match, name) => ids[name]);
-  const request = actor[operation.method](path).query(operation.exampleQuery);
-  const upload = operation.requestBody?.content['multipart/form-data'];
-  return upload
-    ? request
-        .field(upload.example ?? {})
-        .attach('file', Buffer.from('%PDF-1.4\n'), 'example.pdf')
-    : request.send(operation.exampleBody);
+  const request = actor[operation.method](path).query(query);
+  return operation.isUpload
+    ? request.field(body ?? {}).attach('file', file, 'example.png')
+    : request.send(body);
+}
+
+export function sendExample(actor, operation, ids) {
+  return sendRequest(actor, operation, { ids, query: operation.exampleQuery, body: operation.exampleBody });
 }
