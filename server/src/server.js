@@ -41,7 +41,9 @@ export function exitOnUncaughtError(logger) {
 }
 
 function exitOnShutdownTimeout() {
-  console.error(`Requests or jobs were still running after ${SHUTDOWN_TIMEOUT_MS} ms.`);
+  console.error(
+    `Requests or jobs were still running after ${SHUTDOWN_TIMEOUT_MS} ms.`,
+  );
   process.exit(1);
 }
 

@@ -80,6 +80,12 @@ export async function deleteSession(database, tokenHash) {
 }
 
 export async function deleteExpiredCredentials(database, currentTime) {
-  await queryRow(database, sql`DELETE FROM sessions WHERE expires_at <= ${currentTime}`);
-  await queryRow(database, sql`DELETE FROM sign_in_codes WHERE expires_at <= ${currentTime}`);
+  await queryRow(
+    database,
+    sql`DELETE FROM sessions WHERE expires_at <= ${currentTime}`,
+  );
+  await queryRow(
+    database,
+    sql`DELETE FROM sign_in_codes WHERE expires_at <= ${currentTime}`,
+  );
 }

@@ -11,9 +11,14 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
 const MIN_POSTGRES_VERSION = 14;
 
 async function checkPostgresVersion(pool) {
-  const { version } = await queryRow(pool, sql`SELECT current_setting('server_version_num')::integer / 10000 AS version`);
+  const { version } = await queryRow(
+    pool,
+    sql`SELECT current_setting('server_version_num')::integer / 10000 AS version`,
+  );
   if (version < MIN_POSTGRES_VERSION) {
-    throw new Error(`Expected PostgreSQL ${MIN_POSTGRES_VERSION} or later, found ${version}; check DATABASE_URL.`);
+    throw new Error(
+      `Expected PostgreSQL ${MIN_POSTGRES_VERSION} or later, found ${version}; check DATABASE_URL.`,
+    );
   }
 }
 

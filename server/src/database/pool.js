@@ -2,7 +2,8 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 // Frees the company lock of an instance that lost its network in the middle of a SQL transaction.
-const BEGIN_STATEMENT = "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '60s'";
+const BEGIN_STATEMENT =
+  "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '60s'";
 
 const types = new pg.TypeOverrides();
 // pg would otherwise parse a calendar date as local midnight.

@@ -1,17 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { access, constants, mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  readFile,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import { join } from 'node:path';
 import { throwStoreError } from './errors.js';
 
-const createDirectory = directory => mkdir(directory, { recursive: true, mode: 0o700 });
+const createDirectory = directory =>
+  mkdir(directory, { recursive: true, mode: 0o700 });
 
 export async function checkFileDirectory(directory) {
   try {
     await createDirectory(directory);
     await access(directory, constants.W_OK);
   } catch (error) {
-    throw new Error(`Cannot write to ${directory} (${error.code}); check FILE_DIRECTORY.`, { cause: error });
+    throw new Error(
+      `Cannot write to ${directory} (${error.code}); check FILE_DIRECTORY.`,
+      { cause: error },
+    );
   }
 }
 

@@ -7,4 +7,3 @@ export function throwStoreError(cause) {
     cause,
   );
 }
-

@@ -6,10 +6,7 @@ import {
   normalizeFileName,
 } from '@marsa/domain/uploads';
 import { fileTypeFromBuffer } from 'file-type';
-import {
-  createRuleError,
-  createValidationError,
-} from '../http/errors.js';
+import { createRuleError, createValidationError } from '../http/errors.js';
 import { throwStoreError } from './errors.js';
 
 /** Detects the type by content. A damaged header counts as an unknown type. */

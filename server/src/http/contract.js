@@ -1,15 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { parseInput } from '@marsa/domain/fields';
 import { MAX_FILE_SIZE_BYTES } from '@marsa/domain/uploads';
-import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import { createValidationError } from './errors.js';
 
 export const CONTRACT_PATH = fileURLToPath(
   new URL('../../openapi.yaml', import.meta.url),
 );
-
-export const parseJsonBody = express.json({ limit: '1mb' });
 
 /** Options of multer, which buffers the one file of a multipart request in memory. */
 export const UPLOAD_OPTIONS = {

@@ -91,7 +91,11 @@ function convertError(error) {
     );
   }
   if (isConnectionError(error)) {
-    return new ApiError(503, 'database_unavailable', 'PostgreSQL is unavailable');
+    return new ApiError(
+      503,
+      'database_unavailable',
+      'PostgreSQL is unavailable',
+    );
   }
   return new ApiError(500, 'internal_error', 'Internal server error');
 }

@@ -16,7 +16,10 @@ export async function startHttpServer(app, port) {
     app(request, response);
   });
   await once(httpServer.listen(port), 'listening').catch(error => {
-    throw new Error(`Cannot listen on port ${port} (${error.code}); check PORT.`, { cause: error });
+    throw new Error(
+      `Cannot listen on port ${port} (${error.code}); check PORT.`,
+      { cause: error },
+    );
   });
 
   async function drain() {
@@ -25,7 +28,10 @@ export async function startHttpServer(app, port) {
         response.setHeader('Connection', 'close');
       }
     }
-    const intervalId = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+    const intervalId = setInterval(
+      () => httpServer.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    );
     await once(httpServer.close(), 'close');
     clearInterval(intervalId);
   }

@@ -22,7 +22,10 @@ function bindTask(dependencies, task, runningJobIds) {
     try {
       await task(dependencies, payload, helpers);
     } catch (error) {
-      dependencies.logger.error({ error, jobId, taskName, attempts }, 'Job failed');
+      dependencies.logger.error(
+        { error, jobId, taskName, attempts },
+        'Job failed',
+      );
       // graphile-worker logs and stores the message, and the original one can quote user data.
       throw new Error(`${error.name} with code ${error.code ?? 'none'}`);
     } finally {

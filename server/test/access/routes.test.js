@@ -13,7 +13,11 @@ async function createFixture(pathParameters) {
   const tenant = await createTenant(server, pathParameters);
   const otherTenant = await createTenant(server, pathParameters);
   const formerTenant = await createTenant(server, pathParameters);
-  await readBody(formerTenant.advisor.post('/hand-over', { advisorId: otherTenant.advisor.user.id }));
+  await readBody(
+    formerTenant.advisor.post('/hand-over', {
+      advisorId: otherTenant.advisor.user.id,
+    }),
+  );
   return { tenant, otherTenant, formerTenant };
 }
 
@@ -37,26 +41,55 @@ for (const operation of operations.filter(({ isPublic }) => !isPublic)) {
       });
     }
 
-    testStatus('rejects a request without a session', 401, ({ tenant }) => [server.agent, tenant.ids]);
+    testStatus('rejects a request without a session', 401, ({ tenant }) => [
+      server.agent,
+      tenant.ids,
+    ]);
 
     for (const role of ['client', 'advisor']) {
       if (!roles.includes(role)) {
-        testStatus(`rejects the company's ${role} for the wrong role`, 403, ({ tenant }) => [tenant.actorsByRole[role], tenant.ids]);
+        testStatus(
+          `rejects the company's ${role} for the wrong role`,
+          403,
+          ({ tenant }) => [tenant.actorsByRole[role], tenant.ids],
+        );
       } else if (pathParameters.length > 0) {
-        testStatus(`hides the record from another company's ${role}`, 404, ({ tenant, otherTenant }) => [otherTenant.actorsByRole[role], tenant.ids]);
+        testStatus(
+          `hides the record from another company's ${role}`,
+          404,
+          ({ tenant, otherTenant }) => [
+            otherTenant.actorsByRole[role],
+            tenant.ids,
+          ],
+        );
       }
     }
 
     if (pathParameters.includes('companyId')) {
-      testStatus('hides the company from a user without a company', 404, ({ tenant }) => [userWithoutCompany, tenant.ids]);
-      testStatus('hides the company from its advisor after a hand-over', 404, ({ formerTenant }) => [formerTenant.actorsByRole.advisor, formerTenant.ids]);
+      testStatus(
+        'hides the company from a user without a company',
+        404,
+        ({ tenant }) => [userWithoutCompany, tenant.ids],
+      );
+      testStatus(
+        'hides the company from its advisor after a hand-over',
+        404,
+        ({ formerTenant }) => [
+          formerTenant.actorsByRole.advisor,
+          formerTenant.ids,
+        ],
+      );
     }
 
     for (const name of pathParameters.slice(1)) {
-      testStatus(`hides another company's ${name} under the caller's own company`, 404, ({ tenant, otherTenant }) => [
-        tenant.actorsByRole[roles[0]],
-        { ...tenant.ids, [name]: otherTenant.ids[name] },
-      ]);
+      testStatus(
+        `hides another company's ${name} under the caller's own company`,
+        404,
+        ({ tenant, otherTenant }) => [
+          tenant.actorsByRole[roles[0]],
+          { ...tenant.ids, [name]: otherTenant.ids[name] },
+        ],
+      );
     }
   });
 }

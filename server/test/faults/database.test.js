@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { readBody } from '../../dev/actors.js';
-import { createCurrentDraft, createDeployment, getRelativeDate } from '../support/deployment.js';
-import { postExpense, startDatabaseOutage, suspendRequest, terminateConnections, writeDuringFault } from '../support/faults.js';
+import {
+  createCurrentDraft,
+  createDeployment,
+  getRelativeDate,
+} from '../support/deployment.js';
+import {
+  postExpense,
+  startDatabaseOutage,
+  suspendRequest,
+  terminateConnections,
+  writeDuringFault,
+} from '../support/faults.js';
 import { createCustomer, sendInvoice } from '../support/invoices.js';
 import { getProfitAndLoss, listTransactions } from '../support/ledger.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -14,7 +24,9 @@ const instance = await deployment.startInstance({ JOB_LEASE_SECONDS: '5' });
 /** Resolves once no terminated connection is left that a later request could be given. */
 async function waitForRecovery() {
   await waitUntil(async () => {
-    const responses = await Promise.all(Array.from({ length: 16 }, () => instance.agent.get('/health')));
+    const responses = await Promise.all(
+      Array.from({ length: 16 }, () => instance.agent.get('/health')),
+    );
     return responses.every(response => response.ok);
   });
 }
@@ -25,20 +37,31 @@ describe('after its connections end in a stream of writes', () => {
 
   before(async () => {
     owner = await deployment.createOwner(instance);
-    writes = await writeDuringFault(owner, () => terminateConnections(deployment));
+    writes = await writeDuringFault(owner, () =>
+      terminateConnections(deployment),
+    );
     await waitForRecovery();
   });
 
   test('every acknowledged write is stored', async () => {
-    const storedIds = (await listTransactions(owner, { limit: 100 })).map(({ id }) => id);
+    const storedIds = (await listTransactions(owner, { limit: 100 })).map(
+      ({ id }) => id,
+    );
 
-    assert.deepEqual(writes.acknowledgedIds.filter(id => !storedIds.includes(id)), []);
+    assert.deepEqual(
+      writes.acknowledgedIds.filter(id => !storedIds.includes(id)),
+      [],
+    );
   });
 
   test('repeating every write books each one once', async () => {
     await Promise.all(writes.ids.map(id => readBody(postExpense(owner, id))));
 
-    const report = await getProfitAndLoss(owner, getRelativeDate(-1), getRelativeDate(1));
+    const report = await getProfitAndLoss(
+      owner,
+      getRelativeDate(-1),
+      getRelativeDate(1),
+    );
     assert.equal(report.netProfit, '-400.00');
   });
 });
@@ -62,7 +85,9 @@ describe('during an outage', () => {
 
   before(async () => {
     owner = await deployment.createOwner(instance);
-    invoice = await readBody(sendInvoice(owner, await createCurrentDraft(owner)));
+    invoice = await readBody(
+      sendInvoice(owner, await createCurrentDraft(owner)),
+    );
     await deployment.waitForEmptyQueue();
     endOutage = await startDatabaseOutage(deployment);
   });
@@ -74,7 +99,8 @@ describe('during an outage', () => {
   const requestsByName = {
     'the health check': () => instance.agent.get('/health'),
     'a signed-in request': () => owner.get('/invoices'),
-    'a sign-in': () => instance.agent.post('/auth/code').send({ email: 'layla@example.com' }),
+    'a sign-in': () =>
+      instance.agent.post('/auth/code').send({ email: 'layla@example.com' }),
     'the pay page': () => instance.agent.get(new URL(invoice.payUrl).pathname),
   };
   for (const [name, sendRequest] of Object.entries(requestsByName)) {
@@ -88,7 +114,12 @@ test('finishes a job that could not store its result during an outage', async ()
   const owner = await deployment.createOwner(instance);
   const customer = await createCustomer(owner);
   const resumeSmtp = deployment.smtp.pause();
-  await readBody(sendInvoice(owner, await createCurrentDraft(owner, { customerId: customer.id })));
+  await readBody(
+    sendInvoice(
+      owner,
+      await createCurrentDraft(owner, { customerId: customer.id }),
+    ),
+  );
   await waitUntil(() => deployment.smtp.pendingCount === 1);
 
   const endOutage = await startDatabaseOutage(deployment);
@@ -98,6 +129,8 @@ test('finishes a job that could not store its result during an outage', async ()
   await deployment.waitForEmptyQueue();
 
   // The job runs again, and the recipient's mail server merges copies that share a Message-ID.
-  const messageIds = deployment.listEmails(customer.email).map(email => email.messageId);
+  const messageIds = deployment
+    .listEmails(customer.email)
+    .map(email => email.messageId);
   assert.equal(new Set(messageIds).size, 1);
 });

@@ -3,8 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { readBody } from '../../dev/actors.js';
 import { enqueueJob } from '../../src/jobs/queue.js';
-import { createCurrentDraft, createDeployment, getRelativeDate, moveActor } from '../support/deployment.js';
-import { createCustomer, getInvoice, recordPayment, sendInvoice } from '../support/invoices.js';
+import {
+  createCurrentDraft,
+  createDeployment,
+  getRelativeDate,
+  moveActor,
+} from '../support/deployment.js';
+import {
+  createCustomer,
+  getInvoice,
+  recordPayment,
+  sendInvoice,
+} from '../support/invoices.js';
 import { connectActor } from '../support/live.js';
 import { sendMessage } from '../support/messages.js';
 
@@ -12,7 +22,10 @@ const deployment = await createDeployment();
 after(deployment.destroy);
 
 // Both start at once on the empty database, so both try to migrate it.
-const instances = await Promise.all([deployment.startInstance(), deployment.startInstance()]);
+const instances = await Promise.all([
+  deployment.startInstance(),
+  deployment.startInstance(),
+]);
 
 /** Returns one owner twice, with one instance each. */
 async function createOwnerPair(companyFields) {
@@ -24,22 +37,35 @@ const createSentInvoice = async (owner, fields) =>
   readBody(sendInvoice(owner, await createCurrentDraft(owner, fields)));
 
 async function runTaskFourTimes(taskName) {
-  await Promise.all(Array.from({ length: 4 }, () => enqueueJob(deployment.pool, taskName, {})));
+  await Promise.all(
+    Array.from({ length: 4 }, () => enqueueJob(deployment.pool, taskName, {})),
+  );
   await deployment.waitForEmptyQueue();
 }
 
 test('numbers concurrent invoices without a gap or a duplicate', async () => {
   const owners = await createOwnerPair();
 
-  const invoices = await Promise.all([0, 1, 0, 1, 0, 1].map(index => createSentInvoice(owners[index])));
+  const invoices = await Promise.all(
+    [0, 1, 0, 1, 0, 1].map(index => createSentInvoice(owners[index])),
+  );
 
-  assert.deepEqual(invoices.map(({ number }) => number.slice(-4)).sort(), ['0001', '0002', '0003', '0004', '0005', '0006']);
+  assert.deepEqual(invoices.map(({ number }) => number.slice(-4)).sort(), [
+    '0001',
+    '0002',
+    '0003',
+    '0004',
+    '0005',
+    '0006',
+  ]);
 });
 
 test('e-mails an invoice once when both instances send it', async () => {
   const owners = await createOwnerPair();
   const customer = await createCustomer(owners[0]);
-  const draft = await createCurrentDraft(owners[0], { customerId: customer.id });
+  const draft = await createCurrentDraft(owners[0], {
+    customerId: customer.id,
+  });
 
   await Promise.all(owners.map(owner => readBody(sendInvoice(owner, draft))));
   await deployment.waitForEmptyQueue();
@@ -51,7 +77,9 @@ test('accepts one of two payments that together exceed the balance', async () =>
   const owners = await createOwnerPair();
   const invoice = await createSentInvoice(owners[0], { unitPrice: '100.00' });
 
-  const responses = await Promise.all(owners.map(owner => recordPayment(owner, invoice, { amount: '60.00' })));
+  const responses = await Promise.all(
+    owners.map(owner => recordPayment(owner, invoice, { amount: '60.00' })),
+  );
 
   assert.deepEqual(responses.map(({ status }) => status).sort(), [201, 422]);
 });
@@ -61,7 +89,9 @@ test('records a payment once when both instances receive it', async () => {
   const invoice = await createSentInvoice(owners[0], { unitPrice: '100.00' });
   const payment = { id: randomUUID(), amount: '40.00' };
 
-  await Promise.all(owners.map(owner => readBody(recordPayment(owner, invoice, payment))));
+  await Promise.all(
+    owners.map(owner => readBody(recordPayment(owner, invoice, payment))),
+  );
 
   assert.equal((await getInvoice(owners[0], invoice)).balance, '60.00');
 });
@@ -75,7 +105,10 @@ test('announces a chat message to a device on the other instance', async t => {
   await sendMessage(owner);
 
   const events = [await connection.readEvent(), await connection.readEvent()];
-  assert.deepEqual(events.find(({ type }) => type === 'company'), { type: 'company', companyId: owner.company.id });
+  assert.deepEqual(
+    events.find(({ type }) => type === 'company'),
+    { type: 'company', companyId: owner.company.id },
+  );
 });
 
 test('stores a chat message once when both instances receive it', async () => {
@@ -84,20 +117,31 @@ test('stores a chat message once when both instances receive it', async () => {
 
   await Promise.all(owners.map(owner => sendMessage(owner, message)));
 
-  const { items } = await readBody(owners[0].get(`/threads/${message.threadId}/messages`));
+  const { items } = await readBody(
+    owners[0].get(`/threads/${message.threadId}/messages`),
+  );
   assert.equal(items.length, 1);
 });
 
 test('sends one reminder of an overdue invoice', async () => {
   const [owner] = await createOwnerPair({ sendsReminders: true });
   const customer = await createCustomer(owner);
-  const invoice = await createSentInvoice(owner, { customerId: customer.id, issueDate: getRelativeDate(-3), dueDate: getRelativeDate(-1) });
+  const invoice = await createSentInvoice(owner, {
+    customerId: customer.id,
+    issueDate: getRelativeDate(-3),
+    dueDate: getRelativeDate(-1),
+  });
   // An invoice that was e-mailed after its due date gets no automatic reminder.
-  await deployment.pool.query('UPDATE invoice_emails SET date = $1 WHERE invoice_id = $2', [getRelativeDate(-3), invoice.id]);
+  await deployment.pool.query(
+    'UPDATE invoice_emails SET date = $1 WHERE invoice_id = $2',
+    [getRelativeDate(-3), invoice.id],
+  );
 
   await runTaskFourTimes('queue_overdue_reminders');
 
-  const reminders = deployment.listEmails(customer.email).filter(({ subject }) => /reminder/i.test(subject));
+  const reminders = deployment
+    .listEmails(customer.email)
+    .filter(({ subject }) => /reminder/i.test(subject));
   assert.equal(reminders.length, 1);
 });
 
@@ -106,6 +150,8 @@ test('sends one reminder of a licence that expires', async () => {
 
   await runTaskFourTimes('send_deadline_reminders');
 
-  const reminders = deployment.listEmails(owner.user.email).filter(({ subject }) => /licence/i.test(subject));
+  const reminders = deployment
+    .listEmails(owner.user.email)
+    .filter(({ subject }) => /licence/i.test(subject));
   assert.equal(reminders.length, 1);
 });

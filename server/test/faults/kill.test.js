@@ -1,16 +1,30 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { readBody } from '../../dev/actors.js';
-import { createCurrentDraft, createDeployment, getRelativeDate, moveActor } from '../support/deployment.js';
-import { postExpense, suspendRequest, writeDuringFault } from '../support/faults.js';
-import { createCustomer, getInvoice, sendInvoice } from '../support/invoices.js';
+import {
+  createCurrentDraft,
+  createDeployment,
+  getRelativeDate,
+  moveActor,
+} from '../support/deployment.js';
+import {
+  postExpense,
+  suspendRequest,
+  writeDuringFault,
+} from '../support/faults.js';
+import {
+  createCustomer,
+  getInvoice,
+  sendInvoice,
+} from '../support/invoices.js';
 import { getProfitAndLoss, listTransactions } from '../support/ledger.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const deployment = await createDeployment();
 after(deployment.destroy);
 
-const startInstance = () => deployment.startInstance({ JOB_LEASE_SECONDS: '2' });
+const startInstance = () =>
+  deployment.startInstance({ JOB_LEASE_SECONDS: '2' });
 let instance = await startInstance();
 
 describe('after SIGKILL in a stream of writes', () => {
@@ -25,15 +39,24 @@ describe('after SIGKILL in a stream of writes', () => {
   });
 
   test('every acknowledged write is stored', async () => {
-    const storedIds = (await listTransactions(owner, { limit: 100 })).map(({ id }) => id);
+    const storedIds = (await listTransactions(owner, { limit: 100 })).map(
+      ({ id }) => id,
+    );
 
-    assert.deepEqual(writes.acknowledgedIds.filter(id => !storedIds.includes(id)), []);
+    assert.deepEqual(
+      writes.acknowledgedIds.filter(id => !storedIds.includes(id)),
+      [],
+    );
   });
 
   test('repeating every write books each one once', async () => {
     await Promise.all(writes.ids.map(id => readBody(postExpense(owner, id))));
 
-    const report = await getProfitAndLoss(owner, getRelativeDate(-1), getRelativeDate(1));
+    const report = await getProfitAndLoss(
+      owner,
+      getRelativeDate(-1),
+      getRelativeDate(1),
+    );
     assert.equal(report.netProfit, '-400.00');
   });
 });
@@ -57,7 +80,9 @@ describe('after SIGKILL in the middle of sending an invoice', () => {
   });
 
   test('the next invoice takes the first number', async () => {
-    const invoice = await readBody(sendInvoice(owner, await createCurrentDraft(owner)));
+    const invoice = await readBody(
+      sendInvoice(owner, await createCurrentDraft(owner)),
+    );
 
     assert.match(invoice.number, /-0001$/);
   });
@@ -68,7 +93,12 @@ test('delivers the e-mail that a killed process was sending, once', async () => 
   const customer = await createCustomer(owner);
   await deployment.waitForEmptyQueue();
   const resumeSmtp = deployment.smtp.pause();
-  await readBody(sendInvoice(owner, await createCurrentDraft(owner, { customerId: customer.id })));
+  await readBody(
+    sendInvoice(
+      owner,
+      await createCurrentDraft(owner, { customerId: customer.id }),
+    ),
+  );
   await waitUntil(() => deployment.smtp.pendingCount === 1);
 
   await deployment.killInstances();

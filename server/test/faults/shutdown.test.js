@@ -14,7 +14,10 @@ test('SIGTERM lets a running request finish, then closes its keep-alive connecti
   const instance = await deployment.startInstance();
   const owner = await deployment.createOwner(instance);
   const agent = new Agent({ keepAlive: true });
-  const request = await suspendRequest(deployment, postExpense(owner).agent(agent));
+  const request = await suspendRequest(
+    deployment,
+    postExpense(owner).agent(agent),
+  );
 
   instance.sendSignal('SIGTERM');
   await instance.waitForOutput('Server is stopping');

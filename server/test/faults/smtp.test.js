@@ -21,7 +21,9 @@ describe('after SMTP was stopped and restarted', () => {
     const draft = await createCurrentDraft(owner, { customerId: customer.id });
 
     await deployment.smtp.stop();
-    signInResponse = await instance.agent.post('/auth/code').send({ email: 'layla@example.com' });
+    signInResponse = await instance.agent
+      .post('/auth/code')
+      .send({ email: 'layla@example.com' });
     await sendMessage(advisor);
     await readBody(sendInvoice(owner, draft));
     await instance.waitForOutput('"taskName":"send_notification_email"');
@@ -39,6 +41,9 @@ describe('after SMTP was stopped and restarted', () => {
   });
 
   test('a sign-in code was refused instead of queued', () => {
-    assert.deepEqual([signInResponse.status, deployment.listEmails('layla@example.com')], [503, []]);
+    assert.deepEqual(
+      [signInResponse.status, deployment.listEmails('layla@example.com')],
+      [503, []],
+    );
   });
 });

@@ -15,17 +15,28 @@ async function readStartupError(overrides) {
 }
 
 for (const [name, value, expectation] of [
-  ['DATABASE_URL', 'localhost:5432', 'a URL that starts with postgres:// or postgresql://'],
-  ['SMTP_URL', 'user:password@mail', 'a URL that starts with smtp:// or smtps://'],
+  [
+    'DATABASE_URL',
+    'localhost:5432',
+    'a URL that starts with postgres:// or postgresql://',
+  ],
+  [
+    'SMTP_URL',
+    'user:password@mail',
+    'a URL that starts with smtp:// or smtps://',
+  ],
   ['MAIL_FROM', 'Marsa', 'an e-mail address without a name'],
   ['PUBLIC_URL', 'marsa.example', 'a URL that starts with http:// or https://'],
   ['FILE_DIRECTORY', '', 'a directory path'],
   ['TRUSTED_PROXY_COUNT', '-1', 'an integer from 0 to 10'],
 ]) {
   test(`refuses ${name}="${value}"`, () => {
-    assert.throws(() => readConfig({ ...deployment.environment, [name]: value }), {
-      message: `Invalid configuration: ${name} must be ${expectation}.`,
-    });
+    assert.throws(
+      () => readConfig({ ...deployment.environment, [name]: value }),
+      {
+        message: `Invalid configuration: ${name} must be ${expectation}.`,
+      },
+    );
   });
 }
 
@@ -41,7 +52,9 @@ test('reports an unreachable database in one line, without its password', async 
   t.after(() => listener.close());
 
   assert.match(
-    await readStartupError({ DATABASE_URL: `postgres://marsa:hunter2@127.0.0.1:${port}/marsa` }),
+    await readStartupError({
+      DATABASE_URL: `postgres://marsa:hunter2@127.0.0.1:${port}/marsa`,
+    }),
     /^Cannot connect to PostgreSQL at 127\.0\.0\.1:\d+ \([\w ]+\); check DATABASE_URL\.\n$/,
   );
 });

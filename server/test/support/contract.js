@@ -1,7 +1,8 @@
 import SwaggerParser from '@apidevtools/swagger-parser';
+import { drawLogo } from '../../dev/seed/logo.js';
 import { CONTRACT_PATH } from '../../src/http/contract.js';
-import { PNG_FILE } from './files.js';
 
+const IMAGE_FILE = drawLogo();
 const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 
 function describeOperation(path, method, operation) {
@@ -39,15 +40,19 @@ export async function listOperations() {
   );
 }
 
-/** Sends `query` and `body` to the operation, with path parameters from `ids`. An upload gets `file`. */
-export function sendRequest(actor, operation, { ids, query, body, file = PNG_FILE }) {
+/** Sends `query` and `body` to the operation, with path parameters from `ids`. An upload gets an image. */
+export function sendRequest(actor, operation, { ids, query, body }) {
   const path = operation.path.replace(/{(\w+)}/g, (_match, name) => ids[name]);
   const request = actor[operation.method](path).query(query);
   return operation.isUpload
-    ? request.field(body ?? {}).attach('file', file, 'example.png')
+    ? request.field(body ?? {}).attach('file', IMAGE_FILE, 'example.png')
     : request.send(body);
 }
 
 export function sendExample(actor, operation, ids) {
-  return sendRequest(actor, operation, { ids, query: operation.exampleQuery, body: operation.exampleBody });
+  return sendRequest(actor, operation, {
+    ids,
+    query: operation.exampleQuery,
+    body: operation.exampleBody,
+  });
 }

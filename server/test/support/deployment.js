@@ -3,7 +3,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addDays } from '@marsa/domain/dates';
-import { bindActor, createActor, readBody, scopeToCompany } from '../../dev/actors.js';
+import {
+  bindActor,
+  createActor,
+  readBody,
+  scopeToCompany,
+} from '../../dev/actors.js';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/database.js';
 import { startSmtpCatcher } from '../../dev/smtpCatcher.js';
 import { createClock } from '../../src/adapters/clock.js';
@@ -17,7 +22,8 @@ export const TEST_APPLICATION_NAME = 'marsa-test';
 
 // A server process runs on the real time, so these tests use dates relative to it.
 const clock = createClock();
-export const getRelativeDate = dayCount => addDays(clock.getCurrentDate(), dayCount);
+export const getRelativeDate = dayCount =>
+  addDays(clock.getCurrentDate(), dayCount);
 
 export const createCurrentDraft = (owner, fields) =>
   createDraft(owner, {
@@ -89,7 +95,10 @@ export async function createDeployment() {
     return instance;
   }
   const createUser = (instance, role) =>
-    createActor({ pool, clock }, instance.agent, { email: `${randomUUID()}@example.com`, role });
+    createActor({ pool, clock }, instance.agent, {
+      email: `${randomUUID()}@example.com`,
+      role,
+    });
   const killInstances = () =>
     Promise.all(instances.map(instance => instance.sendSignal('SIGKILL')));
 
@@ -99,10 +108,15 @@ export async function createDeployment() {
     smtp,
     spawnInstance,
     killInstances,
-    startInstance: (overrides, directory) => spawnInstance(overrides, directory).waitUntilListening(),
+    startInstance: (overrides, directory) =>
+      spawnInstance(overrides, directory).waitUntilListening(),
     listEmails: address => smtp.emails.filter(email => email.to === address),
     waitForEmptyQueue: () =>
-      waitUntil(async () => (await pool.query('SELECT 1 FROM graphile_worker.jobs')).rowCount === 0),
+      waitUntil(
+        async () =>
+          (await pool.query('SELECT 1 FROM graphile_worker.jobs')).rowCount ===
+          0,
+      ),
 
     /** Returns a new client, scoped to a new company that is not VAT-registered. */
     async createOwner(instance, companyFields) {
@@ -123,7 +137,9 @@ export async function createDeployment() {
 
     async createAdvisor(instance, { company }) {
       const advisor = await createUser(instance, 'advisor');
-      await readBody(advisor.post('/advisor/claims', { companyId: company.id }));
+      await readBody(
+        advisor.post('/advisor/claims', { companyId: company.id }),
+      );
       return scopeToCompany(advisor, company);
     },
 

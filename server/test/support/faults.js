@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import pg from 'pg';
-import { getDatabaseName, runOnMaintenanceDatabase } from '../../dev/database.js';
+import {
+  getDatabaseName,
+  runOnMaintenanceDatabase,
+} from '../../dev/database.js';
 import { getRelativeDate, TEST_APPLICATION_NAME } from './deployment.js';
 import { postTransaction } from './ledger.js';
 import { waitUntil } from './waitUntil.js';
@@ -25,10 +28,14 @@ export function terminateConnections({ pool }) {
 
 /** Makes the deployment's database unreachable for its servers. Returns the function that ends the outage. */
 export async function startDatabaseOutage({ environment, pool }) {
-  const databaseName = pg.escapeIdentifier(getDatabaseName(environment.DATABASE_URL));
+  const databaseName = pg.escapeIdentifier(
+    getDatabaseName(environment.DATABASE_URL),
+  );
   const allowConnections = isAllowed =>
     runOnMaintenanceDatabase(environment.DATABASE_URL, maintenancePool =>
-      maintenancePool.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAllowed}`),
+      maintenancePool.query(
+        `ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAllowed}`,
+      ),
     );
   const client = await pool.connect();
   await allowConnections(false);

@@ -4,11 +4,16 @@ import { fileURLToPath } from 'node:url';
 import supertest from 'supertest';
 import { waitUntil } from './waitUntil.js';
 
-export const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+export const SERVER_DIRECTORY = fileURLToPath(
+  new URL('../..', import.meta.url),
+);
 
 /** Runs the production entry point of the server in `directory`. `getOutput` returns stdout and stderr. */
 export function spawnServer(env, directory = SERVER_DIRECTORY) {
-  const child = spawn(process.execPath, ['src/main.js'], { cwd: directory, env });
+  const child = spawn(process.execPath, ['src/main.js'], {
+    cwd: directory,
+    env,
+  });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', text => {
@@ -20,7 +25,9 @@ export function spawnServer(env, directory = SERVER_DIRECTORY) {
 
   function findPort() {
     if (child.exitCode !== null) {
-      throw new Error(`The server exited with code ${child.exitCode}: ${output}`);
+      throw new Error(
+        `The server exited with code ${child.exitCode}: ${output}`,
+      );
     }
     return output.match(/"port":(\d+)/)?.[1];
   }
@@ -37,7 +44,12 @@ export function spawnServer(env, directory = SERVER_DIRECTORY) {
     async waitUntilListening() {
       const port = Number(await waitUntil(findPort));
       const url = `http://127.0.0.1:${port}`;
-      return { ...instance, url, agent: supertest(url), address: () => ({ port }) };
+      return {
+        ...instance,
+        url,
+        agent: supertest(url),
+        address: () => ({ port }),
+      };
     },
   };
   return instance;

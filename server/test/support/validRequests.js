@@ -1,14 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import { readBody } from '../../dev/actors.js';
-import { addCaseFile, advanceCase, reviewDocument } from '../../dev/caseActions.js';
-import { findSignInCode } from '../../dev/smtpCatcher.js';
 import { CASE_RESULTS } from '@marsa/domain/caseResults';
+import { readBody } from '../../dev/actors.js';
+import {
+  addCaseFile,
+  advanceCase,
+  reviewDocument,
+} from '../../dev/caseActions.js';
+import { findSignInCode } from '../../dev/smtpCatcher.js';
+import { listTaxPeriods } from '../../dev/taxActions.js';
 import { publishSlots } from './appointments.js';
 import { CASE_FORMS } from './caseForms.js';
 import { createCase, createSetupCase } from './cases.js';
 import { PDF_FILE } from './files.js';
-import { buildLine, createCreditNote, createCustomer, createPayment, ensureInvoiceSent } from './invoices.js';
-import { createSale, listTaxPeriods, markFiledElsewhere } from './tax.js';
+import {
+  buildLine,
+  createCreditNote,
+  createCustomer,
+  createPayment,
+  ensureInvoiceSent,
+} from './invoices.js';
+import { createSale, markFiledElsewhere } from './tax.js';
 import { createTenant } from './tenant.js';
 
 const COMPANY = '/companies/{companyId}';
@@ -29,7 +40,11 @@ const buildInvoiceFields = async ({ owner }) => ({
 
 /** Replaces the tenant's case with a new one of `type`. */
 async function replaceCase({ owner, ids }, type) {
-  const serviceCase = await createCase(owner, type, await CASE_FORMS[type].buildForm(owner));
+  const serviceCase = await createCase(
+    owner,
+    type,
+    await CASE_FORMS[type].buildForm(owner),
+  );
   ids.caseId = serviceCase.id;
   return serviceCase;
 }
@@ -50,17 +65,29 @@ const PREPARATIONS = {
   [`POST ${COMPANY}/hand-over`]: async (_tenant, server) => ({
     advisorId: (await server.createUser({ role: 'advisor' })).user.id,
   }),
-  [`PUT ${CASE}/appointment`]: async ({ advisor }) => ({ slotId: (await publishSlots(advisor))[0].id }),
+  [`PUT ${CASE}/appointment`]: async ({ advisor }) => ({
+    slotId: (await publishSlots(advisor))[0].id,
+  }),
   async [`POST ${CASE}/steps`](tenant) {
-    await advanceCase(tenant.advisor, await replaceCase(tenant, 'visa'), 'with_authority');
+    await advanceCase(
+      tenant.advisor,
+      await replaceCase(tenant, 'visa'),
+      'with_authority',
+    );
   },
   async [`PUT ${CASE}/snapshot`](tenant) {
     const { formData } = await replaceCase(tenant, 'vat_return');
     return { checksum: formData.snapshot.checksum };
   },
-  async [`POST ${COMPANY}/documents/{documentId}/reuse`]({ owner, advisor, ids }) {
+  async [`POST ${COMPANY}/documents/{documentId}/reuse`]({
+    owner,
+    advisor,
+    ids,
+  }) {
     const sourceDocumentId = ids.documentId;
-    await readBody(reviewDocument(advisor, { id: sourceDocumentId }, 'accepted'));
+    await readBody(
+      reviewDocument(advisor, { id: sourceDocumentId }, 'accepted'),
+    );
     ids.documentId = (await createSetupCase(owner)).documents[0].id;
     return { sourceDocumentId };
   },
@@ -95,7 +122,8 @@ const PREPARATIONS = {
 export async function createValidRequest(server, operation) {
   const tenant = await createTenant(server, operation.pathParameters);
   const fields = await PREPARATIONS[operation.name]?.(tenant, server);
-  const role = operation.name === `POST ${CASE}/stage` ? 'advisor' : operation.roles[0];
+  const role =
+    operation.name === `POST ${CASE}/stage` ? 'advisor' : operation.roles[0];
   return {
     actor: tenant.actorsByRole[role],
     ids: tenant.ids,
@@ -127,5 +155,9 @@ export async function createCompletionRequest(server, type) {
   if (fileKind) {
     await readBody(addCaseFile(advisor, serviceCase, PDF_FILE, fileKind));
   }
-  return { actor: advisor.root, ids, body: { stage: 'completed', result: CASE_FORMS[type].result } };
+  return {
+    actor: advisor.root,
+    ids,
+    body: { stage: 'completed', result: CASE_FORMS[type].result },
+  };
 }
