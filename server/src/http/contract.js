@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { parseInput } from '@marsa/domain/fields';
 import { MAX_FILE_SIZE_BYTES } from '@marsa/domain/uploads';
 import OpenApiValidator from 'express-openapi-validator';
-import { createValidationError } from './errors.js';
+import { createRuleError, createValidationError } from './errors.js';
 
 export const CONTRACT_PATH = fileURLToPath(
   new URL('../../openapi.yaml', import.meta.url),
@@ -33,8 +33,25 @@ export function createContractValidator() {
   });
 }
 
+/** yup throws a TypeError for a key such as "constructor", which it finds on its own field table. */
+function hasPrototypeKey(value) {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    Object.entries(value).some(
+      ([key, child]) => key in Object.prototype || hasPrototypeKey(child),
+    )
+  );
+}
+
 /** Normalises `input` with a schema of @marsa/domain, or throws a 422 with its field errors. */
 export function requireValidInput(schema, input, context) {
+  if (hasPrototypeKey(input)) {
+    throw createRuleError(
+      'malformed_request',
+      'A field is named after a member of Object.prototype',
+    );
+  }
   const { values, fieldErrors } = parseInput(schema, input, context);
   if (fieldErrors) {
     throw createValidationError(fieldErrors);

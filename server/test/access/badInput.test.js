@@ -1,33 +1,50 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { encodeUrlValue, listBadValues, listFieldPaths, replaceField } from '../support/badInput.js';
+import {
+  encodeUrlValue,
+  listBadValues,
+  listFieldPaths,
+  replaceField,
+} from '../support/badInput.js';
 import { CASE_FORMS } from '../support/caseForms.js';
 import { listOperations, sendRequest } from '../support/contract.js';
 import { createSentInvoice, getPayPath } from '../support/invoices.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCaseRequest, createCompletionRequest, createValidRequest } from '../support/validRequests.js';
+import {
+  createCaseRequest,
+  createCompletionRequest,
+  createValidRequest,
+} from '../support/validRequests.js';
 
 const server = await startTestServer();
 const operations = await listOperations();
-const findOperation = name => operations.find(operation => operation.name === name);
+const findOperation = name =>
+  operations.find(operation => operation.name === name);
 
 /** Lists the paths into `{ ids, query, body }` at which `operation` takes input. */
 function listInputPaths(operation, { body }) {
-  const queryParameters = (operation.parameters ?? []).filter(parameter => parameter.in === 'query');
+  const queryParameters = (operation.parameters ?? []).filter(
+    parameter => parameter.in === 'query',
+  );
   return [
     ...operation.pathParameters.slice(-1).map(name => ['ids', name]),
     ...queryParameters.map(({ name }) => ['query', name]),
     ...(body && !operation.isUpload ? [['body']] : []),
-    ...listFieldPaths(body, operation.bodySchema).map(path => ['body', ...path]),
+    ...listFieldPaths(body, operation.bodySchema).map(path => [
+      'body',
+      ...path,
+    ]),
   ];
 }
 
 function sendWithValue(operation, request, path, value) {
   const [location, name] = path;
-  const send = changes => sendRequest(request.actor, operation, { ...request, ...changes });
+  const send = changes =>
+    sendRequest(request.actor, operation, { ...request, ...changes });
   if (location === 'query') {
-    const pairs = Object.entries({ ...request.query, [name]: value }).flatMap(([key, values]) =>
-      [values].flat().map(item => `${key}=${encodeUrlValue(item)}`),
+    const pairs = Object.entries({ ...request.query, [name]: value }).flatMap(
+      ([key, values]) =>
+        [values].flat().map(item => `${key}=${encodeUrlValue(item)}`),
     );
     return send({ query: pairs.join('&') });
   }
@@ -35,9 +52,17 @@ function sendWithValue(operation, request, path, value) {
     return send(replaceField(request, path, encodeUrlValue(value)));
   }
   if (operation.isUpload) {
-    return send(replaceField(request, path, typeof value === 'string' ? value : JSON.stringify(value)));
+    return send(
+      replaceField(
+        request,
+        path,
+        typeof value === 'string' ? value : JSON.stringify(value),
+      ),
+    );
   }
-  return send({ body: JSON.stringify(replaceField(request, path, value).body) }).type('json');
+  return send({
+    body: JSON.stringify(replaceField(request, path, value).body),
+  }).type('json');
 }
 
 /** Changes one value at a time of a request that is otherwise valid, and lists the server errors. */
@@ -46,9 +71,16 @@ async function listServerErrors(operation, createRequest) {
   let request = await createRequest();
   for (const path of listInputPaths(operation, request)) {
     for (const value of listBadValues(path)) {
-      const { ok, status } = await sendWithValue(operation, request, path, value);
+      const { ok, status } = await sendWithValue(
+        operation,
+        request,
+        path,
+        value,
+      );
       if (status >= 500) {
-        serverErrors.push(`${path.join('.')} = ${JSON.stringify(value).slice(0, 120)}`);
+        serverErrors.push(
+          `${path.join('.')} = ${JSON.stringify(value).slice(0, 120)}`,
+        );
       }
       // An accepted write can leave a state in which the next one is refused before its values are used.
       if (ok && operation.method !== 'get') {
@@ -67,7 +99,10 @@ function testOperation(name, operation, createRequest) {
 
         const response = await sendRequest(request.actor, operation, request);
 
-        assert.ok(response.ok, `Add a preparation to validRequests.js: ${response.text}`);
+        assert.ok(
+          response.ok,
+          `Add a preparation to validRequests.js: ${response.text}`,
+        );
       });
     }
 
@@ -78,12 +113,22 @@ function testOperation(name, operation, createRequest) {
 }
 
 for (const operation of operations) {
-  testOperation(operation.name, operation, () => createValidRequest(server, operation));
+  testOperation(operation.name, operation, () =>
+    createValidRequest(server, operation),
+  );
 }
 
 for (const type of Object.keys(CASE_FORMS)) {
-  testOperation(`the formData of ${type}`, findOperation('POST /companies/{companyId}/cases'), () => createCaseRequest(server, type));
-  testOperation(`the result of ${type}`, findOperation('POST /companies/{companyId}/cases/{caseId}/stage'), () => createCompletionRequest(server, type));
+  testOperation(
+    `the formData of ${type}`,
+    findOperation('POST /companies/{companyId}/cases'),
+    () => createCaseRequest(server, type),
+  );
+  testOperation(
+    `the result of ${type}`,
+    findOperation('POST /companies/{companyId}/cases/{caseId}/stage'),
+    () => createCompletionRequest(server, type),
+  );
 }
 
 for (const [method, template] of [
@@ -96,12 +141,34 @@ for (const [method, template] of [
   ['get', '/fonts/VALUE'],
 ]) {
   test(`${method.toUpperCase()} ${template} never responds with a server error`, async () => {
-    const pagePath = getPayPath(await createSentInvoice(await server.createOwner()));
-    const values = [...listBadValues([]).map(encodeUrlValue), '%00', '%', '%ED%A0%80'];
-    const paths = values.map(value => template.replace('PAGE', pagePath).replace('VALUE', () => value));
+    const pagePath = getPayPath(
+      await createSentInvoice(await server.createOwner()),
+    );
+    const values = [
+      ...listBadValues([]).map(encodeUrlValue),
+      '%00',
+      '%',
+      '%ED%A0%80',
+    ];
+    const paths = values.map(value =>
+      template.replace('PAGE', pagePath).replace('VALUE', () => value),
+    );
 
-    const responses = await Promise.all(paths.map(path => server.agent[method](path)));
+    const responses = await Promise.all(
+      paths.map(path => server.agent[method](path)),
+    );
 
-    assert.deepEqual(paths.filter((_path, index) => responses[index].serverError), []);
+    assert.deepEqual(
+      paths.filter((_path, index) => responses[index].serverError),
+      [],
+    );
   });
 }
+
+test('refuses a field named "constructor"', async () => {
+  const user = await server.createUser();
+
+  const { status, body } = await user.patch('/me', { constructor: 'x' });
+
+  assert.deepEqual([status, body.code], [422, 'malformed_request']);
+});
