@@ -36,6 +36,8 @@ paths:
     $ref: 'openapi/companies.yaml#/paths/companies'
   /companies/{companyId}:
     $ref: 'openapi/companies.yaml#/paths/company'
+  /companies/{companyId}/first-steps:
+    $ref: 'openapi/firstSteps.yaml#/paths/firstSteps'
 
   # Appointments
   /advisor/slots:

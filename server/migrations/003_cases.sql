@@ -24,6 +24,8 @@ CREATE TABLE case_events (
   stage text NOT NULL,
   author_id uuid NOT NULL REFERENCES users,
   note text,
+  -- The client-generated id of a stage change, which makes its retry safe.
+  request_id uuid,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX case_events_case ON case_events (case_id, id);

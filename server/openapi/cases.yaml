@@ -54,6 +54,7 @@ paths:
       description: >
         The client can cancel a submitted case; the advisor makes every other legal move. Stage
         "rejected" needs a note. Stage "completed" needs the type's result and output file.
+        A repeated `id` returns the case unchanged.
       x-roles: [client, advisor]
       requestBody:
         required: true
@@ -63,6 +64,7 @@ paths:
               type: object
               required: [stage]
               properties:
+                id: { $ref: 'common.yaml#/schemas/Id' }
                 stage: { $ref: '#/schemas/CaseStage' }
                 note: { $ref: 'common.yaml#/schemas/NullableText' }
                 result: { type: object, additionalProperties: true }

@@ -45,6 +45,12 @@ paths:
       responses:
         '200': { $ref: '#/responses/Person' }
         default: { $ref: 'common.yaml#/responses/Error' }
+    delete:
+      operationId: removePerson
+      description: Refused while the person has an open case. Closed cases keep the name.
+      responses:
+        '204': { description: The person is removed. }
+        default: { $ref: 'common.yaml#/responses/Error' }
 requestBodies:
   Person:
     required: true
@@ -65,7 +71,7 @@ schemas:
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       fullName: { $ref: 'common.yaml#/schemas/Text' }
-      passportNo: { $ref: 'common.yaml#/schemas/Text' }
+      passportNo: { $ref: 'common.yaml#/schemas/NullableText' }
       visaExpiry: { $ref: 'common.yaml#/schemas/NullableDate' }
       eidExpiry: { $ref: 'common.yaml#/schemas/NullableDate' }
   Person:
@@ -78,6 +84,9 @@ schemas:
           visaStatus:
             { type: string, enum: [none, in_progress, issued, expired] }
           eidStatus: { type: string, enum: [none, in_progress, issued] }
+          isRemoved:
+            description: A removed person is not listed and has no passport number.
+            type: boolean
           caseId:
             description: The person's newest open case, or else their newest case.
             type: string

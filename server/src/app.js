@@ -16,6 +16,7 @@ import { createCustomersRouter } from './customers/routes.js';
 import { createDocumentsRouter } from './documents/routes.js';
 import { createExportsRouter } from './exports/routes.js';
 import { createDeadlinesRouter } from './deadlines/routes.js';
+import { createFirstStepsRouter } from './firstSteps/routes.js';
 import { createContractValidator } from './http/contract.js';
 import { handleError } from './http/errorHandler.js';
 import { parseJsonBody } from './http/jsonBody.js';
@@ -62,6 +63,7 @@ export function createApp(dependencies) {
   app.use(createAccountClosureRouter(dependencies));
   app.use(createCompaniesRouter(dependencies));
   app.use(createLogoRouter(dependencies));
+  app.use(createFirstStepsRouter(dependencies));
 
   app.use(createPeopleRouter(dependencies));
   app.use(createAppointmentsRouter(dependencies));

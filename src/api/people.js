@@ -18,3 +18,6 @@ export const createPerson = (client, companyId, body) =>
 /** @returns {Promise<Person>} */
 export const updatePerson = (client, companyId, body) =>
   client.put(ITEM_ROUTE, { path: { companyId, personId: body.id }, body });
+
+export const removePerson = (client, companyId, personId) =>
+  client.delete(ITEM_ROUTE, { path: { companyId, personId } });

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 import {
   changeCaseStage,
   createCase,
@@ -24,6 +26,12 @@ export const useCaseMutation = request =>
 
 export const useCreateCase = () => useCaseMutation(createCase);
 
-export const useChangeCaseStage = () => useCaseMutation(changeCaseStage);
+/** One stage change per mount: every attempt repeats its id, so a retry after a timeout succeeds. */
+export function useChangeCaseStage() {
+  const [id] = useState(() => createUuid());
+  return useCaseMutation((client, companyId, change) =>
+    changeCaseStage(client, companyId, { ...change, id }),
+  );
+}
 
 export const useSetVisaStep = () => useCaseMutation(setVisaStep);

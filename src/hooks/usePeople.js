@@ -3,6 +3,7 @@ import {
   createPerson,
   getPerson,
   listPeople,
+  removePerson,
   updatePerson,
 } from '../api/people';
 import {
@@ -35,3 +36,5 @@ export const useCreatePerson = () =>
 
 export const useUpdatePerson = () =>
   useCompanyMutation(updatePerson, getPersonKey);
+
+export const useRemovePerson = () => useCompanyMutation(removePerson);

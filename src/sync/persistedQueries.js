@@ -5,7 +5,7 @@ import { getInitials } from '../utils/text';
 
 const MAX_PAGE_COUNT = 4;
 const LIST_RESOURCES = ['customers', 'invoices', 'transactions'];
-const WHOLE_QUERIES = ['profile', 'unpaidTotals'];
+const WHOLE_QUERIES = ['profile', 'firstSteps', 'unpaidTotals'];
 const CASE_CARD_FIELDS = [
   'id',
   'number',

@@ -1,5 +1,4 @@
 import { addDays } from '@marsa/domain/dates';
-import { createPdfFile, PNG_FILE } from '../../test/support/files.js';
 import { createActor, readBody, scopeToCompany } from '../actors.js';
 import {
   advanceCase,
@@ -8,6 +7,7 @@ import {
   reviewDocument,
   uploadDocument,
 } from '../caseActions.js';
+import { createPdfFile, PNG_FILE } from '../sampleFiles.js';
 
 const SCANNED_FILE = createPdfFile(240 * 1024);
 

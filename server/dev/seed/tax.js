@@ -1,7 +1,7 @@
 import { addDays } from '@marsa/domain/dates';
 import { isZeroAmount } from '@marsa/domain/money';
-import { PDF_FILE } from '../../test/support/files.js';
 import { readBody } from '../actors.js';
+import { PDF_FILE } from '../sampleFiles.js';
 import { fileReturn, getTaxSummary, listTaxPeriods } from '../taxActions.js';
 
 async function markFilingNotificationsRead(actor) {

@@ -25,3 +25,6 @@ export function getVisaStatus({ visaStatus, visaExpiry }, currentDate) {
     ? 'expired'
     : visaStatus;
 }
+
+export const hasOpenCase = ({ visaStatus, eidStatus }) =>
+  visaStatus === 'in_progress' || eidStatus === 'in_progress';

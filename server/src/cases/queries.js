@@ -81,6 +81,13 @@ export async function insertCaseEvent(client, event) {
   await queryRow(client, sql`INSERT INTO case_events ${buildValues(event)}`);
 }
 
+export function findCaseEventByRequest(database, caseId, requestId) {
+  return queryRow(
+    database,
+    sql`SELECT stage FROM case_events WHERE case_id = ${caseId} AND request_id = ${requestId}`,
+  );
+}
+
 export function listCaseEvents(database, caseId) {
   return queryRows(
     database,

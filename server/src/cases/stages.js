@@ -6,7 +6,11 @@ import { requireValidInput } from '../http/contract.js';
 import { createRuleError } from '../http/errors.js';
 import { changeCase, requireOpenCase } from './detail.js';
 import { notifyOtherParty } from './notifications.js';
-import { insertCaseEvent, updateCase } from './queries.js';
+import {
+  findCaseEventByRequest,
+  insertCaseEvent,
+  updateCase,
+} from './queries.js';
 import { CASE_HANDLERS } from './types/index.js';
 
 const EMAILED_STAGES = ['awaiting_documents', 'completed', 'rejected'];
@@ -34,11 +38,14 @@ async function completeCase(context, resultInput) {
   });
 }
 
-/** Moves a case to `input.stage`. Stage "completed" takes `input.result`. */
-export function changeStage(dependencies, target, input) {
+/** Moves a case to `input.stage`. Stage "completed" takes `input.result`. A repeated `id` changes nothing. */
+export function changeStage(dependencies, target, { id = null, ...input }) {
   return changeCase(dependencies, target, async context => {
     const { client, serviceCase, user, currentTime } = context;
     const { stage, note } = requireValidInput(stageChangeSchema, input);
+    if (await findCaseEventByRequest(client, serviceCase.id, id)) {
+      return;
+    }
     if (!listNextStages(serviceCase.stage, user.role).includes(stage)) {
       throw createRuleError(
         'illegal_stage_change',
@@ -57,6 +64,7 @@ export function changeStage(dependencies, target, input) {
       caseId: serviceCase.id,
       stage,
       note,
+      requestId: id,
       authorId: user.id,
       createdAt: currentTime,
     });

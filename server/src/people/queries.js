@@ -19,7 +19,7 @@ const PERSON_COLUMNS = sql`
   people.*,
   (SELECT id FROM cases WHERE person_id = people.id ORDER BY stage = ANY(${CLOSED_STAGES}), number DESC LIMIT 1) AS case_id`;
 
-/** Returns the stored statuses: `visaStatus` is never "expired" here. */
+/** Also finds a removed person. Returns the stored statuses: `visaStatus` is never "expired" here. */
 export function findPerson(database, companyId, personId) {
   return queryRow(
     database,
@@ -41,7 +41,7 @@ export async function listPeople(database, companyId, { limit, cursor }) {
     sql`
     SELECT ${PERSON_COLUMNS}, ARRAY[lower(full_name), id::text] AS sort_key
     FROM people
-    WHERE company_id = ${companyId}
+    WHERE company_id = ${companyId} AND NOT is_removed
       ${sortKey ? sql`AND (lower(full_name), id) > (${sortKey[0]}, ${sortKey[1]})` : empty}
     ORDER BY lower(full_name), id
     LIMIT ${limit + 1}`,

@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { requireClient } from '../auth/guards.js';
 import { requireFound } from '../http/errors.js';
 import { findPerson, listPeople } from './queries.js';
-import { createPerson, editPerson } from './service.js';
+import { createPerson, editPerson, removePerson } from './service.js';
 
 const LIST_PATH = '/companies/:companyId/people';
 const ITEM_PATH = `${LIST_PATH}/:personId`;
@@ -42,6 +42,15 @@ export function createPeopleRouter(dependencies) {
         body,
       );
       response.json(serializePerson(person));
+    },
+  );
+
+  router.delete(
+    ITEM_PATH,
+    requireClient,
+    async ({ company, params }, response) => {
+      await removePerson(dependencies, company.id, params.personId);
+      response.status(204).end();
     },
   );
 

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { getStatusFromExpiry, personSchema } from '@marsa/domain/people';
+import {
+  getStatusFromExpiry,
+  hasOpenCase,
+  personSchema,
+} from '@marsa/domain/people';
 import { runWithCompanyLock } from '../companies/lock.js';
 import { requireValidInput } from '../http/contract.js';
 import { createRuleError, requireFound } from '../http/errors.js';
@@ -53,6 +57,7 @@ export function editPerson({ pool }, companyId, personId, input) {
       await findPerson(client, companyId, personId),
       'person',
     );
+    requireFound(!person.isRemoved, 'person');
     const values = requireValidInput(personSchema, input);
     await requireUnusedPassport(
       client,
@@ -64,6 +69,30 @@ export function editPerson({ pool }, companyId, personId, input) {
       ...values,
       visaStatus: getEditedStatus(person.visaStatus, values.visaExpiry),
       eidStatus: getEditedStatus(person.eidStatus, values.eidExpiry),
+    });
+  });
+}
+
+/** Erases everything but the name, which the person's closed cases still show. */
+export function removePerson({ pool }, companyId, personId) {
+  return runWithCompanyLock(pool, companyId, async client => {
+    const person = requireFound(
+      await findPerson(client, companyId, personId),
+      'person',
+    );
+    if (hasOpenCase(person)) {
+      throw createRuleError(
+        'person_has_open_case',
+        `Person ${personId} has the open case ${person.caseId}`,
+      );
+    }
+    await updatePerson(client, personId, {
+      isRemoved: true,
+      passportNo: null,
+      visaStatus: 'none',
+      visaExpiry: null,
+      eidStatus: 'none',
+      eidExpiry: null,
     });
   });
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { CASE_STAGES } from '@marsa/domain/cases';
 import { readBody } from '../../dev/actors.js';
@@ -95,6 +96,20 @@ test('records the author, time and note of a stage change', async () => {
     note: 'Started',
     createdAt: '2027-06-02T08:00:00.000Z',
   });
+});
+
+test('answers a repeated stage change with the case, and records it once', async () => {
+  const { owner, advisor } = await createParties(server);
+  const serviceCase = await createRenewalCase(owner);
+  const id = randomUUID();
+  await changeStage(advisor, serviceCase, 'in_review', { id });
+
+  const { body } = await changeStage(advisor, serviceCase, 'in_review', { id });
+
+  assert.deepEqual(
+    body.events.map(({ stage }) => stage),
+    ['submitted', 'in_review'],
+  );
 });
 
 test('requires a reason for a rejection', async () => {

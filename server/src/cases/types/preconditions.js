@@ -14,7 +14,8 @@ export function requireLicensedCompany(company) {
 export async function preparePersonCase({ client, company, type, formData }) {
   requireLicensedCompany(company);
   const { personId } = formData;
-  if (!(await findPerson(client, company.id, personId))) {
+  const person = await findPerson(client, company.id, personId);
+  if (!person || person.isRemoved) {
     throw createRuleError(
       'person_not_found',
       `The company has no person with id "${personId}"`,

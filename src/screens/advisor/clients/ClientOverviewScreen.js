@@ -24,6 +24,13 @@ function ClientOverview({ navigation }) {
       <CompanyDetailsCard company={company} />
       <Card isList>
         <ListRow
+          icon="chat-outline"
+          tone="info"
+          title={t('support.messageClient')}
+          subtitle={t('advisor.messageHint')}
+          onPress={() => navigation.navigate('Thread')}
+        />
+        <ListRow
           icon="chart-box-outline"
           tone="success"
           title={t('books.title')}

@@ -2,6 +2,7 @@ import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import { useCompany } from '../../../hooks/useCompanies';
 import ComingUpSection from './ComingUpSection';
+import FirstStepsSection from './FirstStepsSection';
 import FormationSection from './FormationSection';
 import HomeHeader from './HomeHeader';
 import OpenCasesSection from './OpenCasesSection';
@@ -17,6 +18,7 @@ export default function HomeScreen() {
           <>
             <UnpaidInvoicesCard />
             <QuickActions />
+            <FirstStepsSection />
             <ComingUpSection />
             <OpenCasesSection />
           </>

@@ -24,8 +24,23 @@ export default function ServiceRequestScreen({ navigation, route }) {
   const openCase = serviceCase =>
     navigation.replace('CaseDetail', { caseId: serviceCase.id });
 
-  if (unavailableReason) {
+  function getUnavailableAction() {
+    if (unavailableReason === 'registered') {
+      return {
+        label: t('company.settings'),
+        onPress: () => navigation.replace('CompanySettings'),
+      };
+    }
     const duplicateCase = findDuplicateCase(company, openCases, type);
+    return (
+      duplicateCase && {
+        label: t('services.openCase'),
+        onPress: () => openCase(duplicateCase),
+      }
+    );
+  }
+
+  if (unavailableReason) {
     return (
       <Screen title={t(`services.types.${type}.title`)}>
         <ScrollContent>
@@ -33,12 +48,7 @@ export default function ServiceRequestScreen({ navigation, route }) {
             {...SERVICE_ICONS[type]}
             title={t(`services.unavailable.${unavailableReason}.title`)}
             message={t(`services.unavailable.${unavailableReason}.message`)}
-            action={
-              duplicateCase && {
-                label: t('services.openCase'),
-                onPress: () => openCase(duplicateCase),
-              }
-            }
+            action={getUnavailableAction()}
           />
         </ScrollContent>
       </Screen>

@@ -35,6 +35,11 @@ function CaseDetail({ serviceCase }) {
       )}
     </>
   );
+  const requestSection = (
+    <Section title={t(isOwner ? 'cases.request' : 'advisor.request')}>
+      <RequestSummary serviceCase={serviceCase} />
+    </Section>
+  );
   return (
     <Screen
       title={title}
@@ -48,14 +53,16 @@ function CaseDetail({ serviceCase }) {
         {!isOwner && <ClientCard />}
         <CaseTimeline serviceCase={serviceCase} />
         {serviceCase.result && <ResultSection serviceCase={serviceCase} />}
-        {isOwner && <OutputFilesSection serviceCase={serviceCase} />}
+        {isOwner ? (
+          <OutputFilesSection serviceCase={serviceCase} />
+        ) : (
+          requestSection
+        )}
         <DocumentsSection serviceCase={serviceCase} />
         {!isOwner && <OutputFilesSection serviceCase={serviceCase} />}
         <CaseAppointmentSection serviceCase={serviceCase} />
         {type === 'visa' && <VisaStepsSection serviceCase={serviceCase} />}
-        <Section title={t(isOwner ? 'cases.request' : 'advisor.request')}>
-          <RequestSummary serviceCase={serviceCase} />
-        </Section>
+        {isOwner && requestSection}
         {isOwner && <CancelCaseButton serviceCase={serviceCase} />}
       </ScrollContent>
     </Screen>

@@ -6,6 +6,9 @@ function getNextStepName({ stage, missingDocumentCount }) {
   if (stage === 'submitted' && missingDocumentCount > 0) {
     return 'documents_missing';
   }
+  if (stage === 'in_review' && missingDocumentCount > 0) {
+    return 'review_incomplete';
+  }
   return stage === 'awaiting_documents' && missingDocumentCount === 0
     ? 'documents_uploaded'
     : stage;

@@ -69,7 +69,9 @@ function PersonSummary({ values }) {
     <>
       <AppText>{person.fullName}</AppText>
       <AppText selectable>
-        {t('people.passport', { passportNo: person.passportNo })}
+        {person.isRemoved
+          ? t('people.noLongerListed')
+          : t('people.passport', { passportNo: person.passportNo })}
       </AppText>
     </>
   );

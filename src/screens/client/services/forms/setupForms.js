@@ -45,10 +45,12 @@ function createSetupForm({ schema, jurisdictionType, legalForms, textKey }) {
   return {
     schema,
     steps: [locationStep, tradeNamesStep, activitiesStep, shareholdersStep],
-    getInitialValues: () => ({
+    getInitialValues: ({ user }) => ({
       tradeNames: ['', '', ''],
       activities: [],
-      shareholders: [{ ...EMPTY_SHAREHOLDER, share: '100' }],
+      shareholders: [
+        { ...EMPTY_SHAREHOLDER, fullName: user.name, share: '100' },
+      ],
     }),
   };
 }

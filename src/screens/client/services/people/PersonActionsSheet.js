@@ -1,3 +1,4 @@
+import { hasOpenCase } from '@marsa/domain/people';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../../../components/ListRow';
@@ -5,7 +6,7 @@ import BottomSheet from '../../../../components/sheets/BottomSheet';
 import { SERVICE_ICONS } from '../serviceIcons';
 
 /** `sheet.value` is the person. */
-export default function PersonActionsSheet({ sheet, onEdit }) {
+export default function PersonActionsSheet({ sheet, onEdit, onRemove }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const person = sheet.value;
@@ -46,6 +47,14 @@ export default function PersonActionsSheet({ sheet, onEdit }) {
         tone="neutral"
         title={t('people.edit')}
         onPress={() => sheet.closeThen(() => onEdit(person))}
+      />
+      <ListRow
+        icon="account-remove-outline"
+        tone="danger"
+        title={t('people.remove')}
+        {...(hasOpenCase(person)
+          ? { subtitle: t('errors.person_has_open_case') }
+          : { onPress: () => sheet.closeThen(() => onRemove(person)) })}
       />
     </BottomSheet>
   );

@@ -8,6 +8,7 @@ import { useSheet } from '../../../../hooks/useSheet';
 import PersonActionsSheet from './PersonActionsSheet';
 import PersonCard from './PersonCard';
 import PersonFormSheet from './PersonFormSheet';
+import RemovePersonSheet from './RemovePersonSheet';
 
 export default function VisasTab() {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export default function VisasTab() {
   const people = usePeople();
   const formSheet = useSheet();
   const actionsSheet = useSheet();
+  const removalSheet = useSheet();
   const addAction = { label: t('people.add'), onPress: formSheet.open };
   const openPerson = person =>
     person.caseId
@@ -42,7 +44,12 @@ export default function VisasTab() {
         }
       />
       {people.items?.length > 0 && <FloatingButton {...addAction} />}
-      <PersonActionsSheet sheet={actionsSheet} onEdit={formSheet.open} />
+      <PersonActionsSheet
+        sheet={actionsSheet}
+        onEdit={formSheet.open}
+        onRemove={removalSheet.open}
+      />
+      <RemovePersonSheet sheet={removalSheet} />
       {formSheet.isOpen && (
         <PersonFormSheet person={formSheet.value} onClose={formSheet.close} />
       )}
