@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { createInvalidCharactersError } from '../http/errors.js';
 import { getTranslator } from '../i18n/index.js';
 import { sendCsv } from './csv.js';
 import {
@@ -28,6 +29,10 @@ export function createExportsRouter(dependencies) {
     router.get(
       `/companies/:companyId/exports/${name}`,
       async ({ company, user, query }, response) => {
+        // PostgreSQL would refuse it only after the download has started.
+        if (query.search?.includes('\0')) {
+          throw createInvalidCharactersError();
+        }
         const t = getTranslator(user.language);
         const rows = await getRows(dependencies, {
           t,

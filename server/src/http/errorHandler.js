@@ -2,6 +2,7 @@ import { MAX_FILE_SIZE_BYTES } from '@marsa/domain/uploads';
 import { isConnectionError } from '../database/errors.js';
 import {
   ApiError,
+  createInvalidCharactersError,
   createNotFoundError,
   createValidationError,
 } from './errors.js';
@@ -46,11 +47,7 @@ function convertError(error) {
     return createValidationError({ id: 'id_in_use' });
   }
   if (INVALID_TEXT_SQL_STATES.includes(error.code)) {
-    return new ApiError(
-      422,
-      'invalid_characters',
-      'A value contains a character that cannot be stored, such as U+0000',
-    );
+    return createInvalidCharactersError();
   }
   if (error.type === 'entity.too.large') {
     return new ApiError(

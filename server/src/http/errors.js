@@ -45,6 +45,12 @@ export const createRuleError = (code, message, fieldName) =>
     fields: fieldName ? { [fieldName]: code } : {},
   });
 
+export const createInvalidCharactersError = () =>
+  createRuleError(
+    'invalid_characters',
+    'A value contains a character that cannot be stored, such as U+0000',
+  );
+
 export const createRateLimitError = (code, message) =>
   new ApiError(429, code, message);
 

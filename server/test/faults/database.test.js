@@ -13,7 +13,11 @@ import {
   terminateConnections,
   writeDuringFault,
 } from '../support/faults.js';
-import { createCustomer, sendInvoice } from '../support/invoices.js';
+import {
+  createCustomer,
+  getPayPath,
+  sendInvoice,
+} from '../support/invoices.js';
 import { getProfitAndLoss, listTransactions } from '../support/ledger.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -101,13 +105,19 @@ describe('during an outage', () => {
     'a signed-in request': () => owner.get('/invoices'),
     'a sign-in': () =>
       instance.agent.post('/auth/code').send({ email: 'layla@example.com' }),
-    'the pay page': () => instance.agent.get(new URL(invoice.payUrl).pathname),
   };
   for (const [name, sendRequest] of Object.entries(requestsByName)) {
     test(`${name} responds 503`, async () => {
       assert.equal((await sendRequest()).status, 503);
     });
   }
+
+  test('the pay page asks the payer to come back', async () => {
+    const { status, text } = await instance.agent.get(getPayPath(invoice));
+
+    assert.equal(status, 503);
+    assert.match(text, /Open the same link again in a few minutes/);
+  });
 });
 
 test('finishes a job that could not store its result during an outage', async () => {

@@ -33,9 +33,9 @@ function describeBalance({ status, balance, total }) {
 }
 
 /**
- * Renders the unknown-link state when `invoice` is undefined.
+ * Without `invoice`, renders the outage state if `isUnavailable`, and otherwise the unknown-link state.
  * @param {{ language: string, invoice?: object, creditNotes?: object[], pagePath?: string,
- *   canPayByCard?: boolean, hasCheckoutFailed?: boolean }} page
+ *   canPayByCard?: boolean, hasCheckoutFailed?: boolean, isUnavailable?: boolean }} page
  */
 export function renderPayPage({ invoice, language, ...page }) {
   const t = getTranslator(language);

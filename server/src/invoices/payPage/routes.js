@@ -3,6 +3,7 @@ import { LANGUAGES } from '@marsa/domain/auth';
 import { isPositiveAmount } from '@marsa/domain/money';
 import express, { Router } from 'express';
 import helmet from 'helmet';
+import { isConnectionError } from '../../database/errors.js';
 import { listCreditNotes } from '../creditNoteQueries.js';
 import { createCheckoutUrl } from '../gateway.js';
 import { recordCardPayment } from '../payments.js';
@@ -36,6 +37,20 @@ const serveFonts = express.static(
 const getLanguage = request =>
   LANGUAGES.find(language => language === request.query.lang) ??
   (request.acceptsLanguages(...LANGUAGES) || 'en');
+
+/** Shows the payer a page, not a JSON error, while PostgreSQL or the file store is unavailable. */
+function handleOutage(error, request, response, next) {
+  if (error.status !== 503 && !isConnectionError(error)) {
+    next(error);
+    return;
+  }
+  request.log.error({ error }, 'Request failed');
+  response
+    .status(503)
+    .send(
+      renderPayPage({ language: getLanguage(request), isUnavailable: true }),
+    );
+}
 
 /** The routes that an invoice's recipient and the card vendor use, without a session. */
 export function createPayPageRouter(dependencies) {
@@ -118,6 +133,8 @@ export function createPayPageRouter(dependencies) {
       );
     },
   );
+
+  router.use('/pay', handleOutage);
 
   if (paymentGateway) {
     const paid = (linkId, amount, ref) =>
