@@ -89,6 +89,13 @@ test('PDFs', async ({ backend }, { project }) => {
     ].map(description => buildLine({ description })),
   });
 
+  const chineseCustomer = await createCustomer(owner, {
+    name: '上海东方国际贸易（集团）有限公司',
+    address:
+      '中国上海市浦东新区陆家嘴环路1000号恒生银行大厦28层2801室，邮编200120',
+  });
+  await captureInvoice(owner, 'chinese', { customerId: chineseCustomer.id });
+
   const unregisteredOwner = await backend.createOwner({ vatRegistered: false });
   await captureInvoice(unregisteredOwner, 'plain-invoice', { vatRate: 'none' });
   const draft = await createDraft(owner, dates);

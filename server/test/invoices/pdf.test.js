@@ -112,6 +112,25 @@ test('orders an Arabic line right to left, and its numbers left to right', async
   );
 });
 
+test("prints a customer's Chinese name", async () => {
+  const owner = await server.createOwner();
+  const customer = await createCustomer(owner, {
+    name: '上海东方贸易有限公司',
+  });
+  const invoice = await createSentInvoice(owner, { customerId: customer.id });
+
+  assert.match(await getInvoiceText(owner, invoice), /上海东方贸易有限公司/);
+});
+
+test('wraps a long reference without adding a hyphen', async () => {
+  const owner = await server.createOwner();
+  const invoice = await createSentInvoice(owner, {
+    lines: [buildLine({ description: 'X'.repeat(100) })],
+  });
+
+  assert.doesNotMatch(await getInvoiceText(owner, invoice), /X-/);
+});
+
 test('prints a question mark for a character that no font has', async () => {
   const owner = await server.createOwner();
   const invoice = await createSentInvoice(owner, {

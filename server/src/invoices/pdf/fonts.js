@@ -5,13 +5,26 @@ const FONTS_DIRECTORY = new URL('../../../assets/fonts/', import.meta.url);
 const MAX_UNBROKEN_WORD_LENGTH = 20;
 
 /**
- * In fallback order: Latin, Arabic, then Cyrillic, Greek and the Latin letters that Lato lacks.
+ * In fallback order: Latin; Arabic; Cyrillic, Greek and the Latin letters that Lato lacks; Chinese.
  * The app's Noto Sans Arabic draws a letter's dots as separate marks, which react-pdf misplaces.
  */
-export const FONT_FAMILIES = ['Lato', 'Almarai', 'NotoSans'];
+export const FONT_FAMILIES = ['Lato', 'Almarai', 'NotoSans', 'NotoSansSC'];
 
 const getFontPath = name =>
   fileURLToPath(new URL(`${name}.ttf`, FONTS_DIRECTORY));
+
+/**
+ * Chinese wraps between any two characters. Another word stays whole unless it could overflow a
+ * column, and then wraps without a hyphen, which would change a reference or a URL.
+ */
+function splitWord(word, splitByScript) {
+  if (/\p{Script=Han}/u.test(word)) {
+    return splitByScript(word);
+  }
+  return word.length > MAX_UNBROKEN_WORD_LENGTH
+    ? word.match(/.{1,8}/gsu).map(string => ({ string, hyphen: null }))
+    : [word];
+}
 
 export async function loadFonts() {
   for (const family of FONT_FAMILIES) {
@@ -24,10 +37,7 @@ export async function loadFonts() {
     });
     await Font.load({ fontFamily: family });
   }
-  // Names and references are not hyphenated unless they could overflow a column.
-  Font.registerHyphenationCallback(word =>
-    word.length > MAX_UNBROKEN_WORD_LENGTH ? word.match(/.{1,8}/gsu) : [word],
-  );
+  Font.registerHyphenationCallback(splitWord);
 }
 
 const hasGlyph = character =>
