@@ -66,6 +66,10 @@ export function useForm({
       formik.setValues(values => ({ ...values, ...changes })),
     /** Makes the current values the ones that `isDirty` compares with. */
     markSaved: () => formik.resetForm({ values: formik.values }),
+    /** Replaces the input with `values`, which `isDirty` then compares with. */
+    resetValues: values => formik.resetForm({ values }),
+    /** The values that `isDirty` compares with. */
+    savedValues: formik.initialValues,
     errors,
     showErrors,
     hideErrors: () => setAreErrorsVisible(false),

@@ -3,7 +3,6 @@ import Avatar from '../../../components/Avatar';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
 import PagedList from '../../../components/PagedList';
@@ -12,6 +11,7 @@ import { useCompanies } from '../../../hooks/useCompanies';
 import { useCompanyId, useIsOwner } from '../../../hooks/useSession';
 import { getJurisdictionText } from '../../../utils/jurisdictionText';
 import { useOpenCompany } from './useOpenCompany';
+import Welcome from './Welcome';
 
 export default function CompanyPickerScreen({ navigation }) {
   const { t } = useTranslation();
@@ -76,13 +76,7 @@ export default function CompanyPickerScreen({ navigation }) {
       <PagedList
         list={companies}
         renderItem={renderCompany}
-        empty={
-          <EmptyState
-            icon="domain"
-            title={t('company.emptyTitle')}
-            message={t('company.emptyMessage')}
-          />
-        }
+        empty={<Welcome />}
       />
     </Screen>
   );

@@ -2,24 +2,17 @@ import { companySchema } from '@marsa/domain/companies';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '../../../components/form/FormScreen';
 import TextField from '../../../components/form/TextField';
-import { useForm } from '../../../components/form/useForm';
-import { useCompany, useUpdateCompany } from '../../../hooks/useCompanies';
 import { showToast } from '../../../utils/toast';
 import InvoicingFields from './InvoicingFields';
 import LicenceFields from './LicenceFields';
 import TaxFields from './TaxFields';
+import { useCompanyForm } from './useCompanyForm';
 
 export default function CompanySettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const updateCompany = useUpdateCompany();
-  const form = useForm({
-    schema: companySchema,
-    initialValues: useCompany(),
-    onSubmit: values => updateCompany.mutateAsync(values),
-    onSuccess: () => {
-      showToast(t('company.saved'));
-      navigation.goBack();
-    },
+  const form = useCompanyForm(companySchema, () => {
+    showToast(t('company.saved'));
+    navigation.goBack();
   });
   return (
     <FormScreen

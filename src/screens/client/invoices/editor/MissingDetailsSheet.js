@@ -4,20 +4,14 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../../components/AppText';
 import FormSheet from '../../../../components/form/FormSheet';
 import TextField from '../../../../components/form/TextField';
-import { useForm } from '../../../../components/form/useForm';
-import { useCompany, useUpdateCompany } from '../../../../hooks/useCompanies';
+import { useCompany } from '../../../../hooks/useCompanies';
+import { useCompanyForm } from '../../companies/useCompanyForm';
 
 /** Asks for the company details that a tax invoice needs, in the middle of a Send. */
 export default function MissingDetailsSheet({ onSaved, onClose }) {
   const { t } = useTranslation();
   const [{ trn, address }] = useState(useCompany());
-  const updateCompany = useUpdateCompany();
-  const form = useForm({
-    schema: taxInvoiceDetailsSchema,
-    initialValues: { trn, address },
-    onSubmit: values => updateCompany.mutateAsync(values),
-    onSuccess: onSaved,
-  });
+  const form = useCompanyForm(taxInvoiceDetailsSchema, onSaved);
   return (
     <FormSheet
       form={form}
