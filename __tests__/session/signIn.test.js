@@ -34,6 +34,18 @@ test("shows the server's field message for a wrong code", async () => {
   ).toBeOnTheScreen();
 });
 
+test('signs in with a code that is pasted after a wrong one', async () => {
+  const phone = await createPhone();
+  const code = await requestCode(phone);
+  const wrongCode = code === '000000' ? '000001' : '000000';
+  await fill('6-digit code', wrongCode);
+  await screen.findByText(/That code isn't right/);
+
+  await fill('6-digit code', wrongCode + code);
+
+  expect(await screen.findByText('Welcome to Marsa')).toBeOnTheScreen();
+});
+
 test('returns to sign-in on a 401', async () => {
   const phone = await createSignedInPhone();
   phone.server.sessions.clear();

@@ -12,10 +12,18 @@ import { radius, spacing } from '../../styles/spacing';
 /** Six boxes drawn under one invisible input, so that paste and code autofill work. */
 export default function CodeField({ name, label }) {
   const field = useField(name);
-  const setDigits = text =>
-    field.setValue(
-      normalizeDigits(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH),
-    );
+
+  function setDigits(text) {
+    const digits = normalizeDigits(text).replace(/\D/g, '');
+    // Digits that are typed or pasted after a refused code start a new code.
+    const startsNewCode =
+      field.errorCode &&
+      field.value.length === SIGN_IN_CODE_LENGTH &&
+      digits.length > SIGN_IN_CODE_LENGTH;
+    const startIndex = startsNewCode ? SIGN_IN_CODE_LENGTH : 0;
+    field.setValue(digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH));
+  }
+
   return (
     <View ref={field.viewRef} collapsable={false} style={styles.field}>
       <View style={[styles.boxes, useIsRtl() && styles.leftToRight]}>

@@ -2,7 +2,7 @@ import {
   codeVerificationSchema,
   SIGN_IN_CODE_LENGTH,
 } from '@marsa/domain/auth';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { requestSignInCode, verifySignInCode } from '../../api/auth';
@@ -18,20 +18,9 @@ import { startSession } from '../../session/thunks';
 import { layout } from '../../styles/layout';
 import { showToast } from '../../utils/toast';
 import CodeField from './CodeField';
+import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
-
-function useCountdown(durationSeconds) {
-  const [secondsLeft, setSecondsLeft] = useState(durationSeconds);
-  useEffect(() => {
-    const timeoutId =
-      secondsLeft > 0
-        ? setTimeout(() => setSecondsLeft(secondsLeft - 1), 1000)
-        : undefined;
-    return () => clearTimeout(timeoutId);
-  }, [secondsLeft]);
-  return { secondsLeft, restart: () => setSecondsLeft(durationSeconds) };
-}
 
 export default function VerifyCodeScreen({ route }) {
   const { email } = route.params;
