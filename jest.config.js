@@ -13,6 +13,7 @@ module.exports = {
   globalSetup: './dev/writeApiContract.js',
   testTimeout: 60000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./__tests__/support/unmountAfterEach.js'],
   moduleNameMapper: {
     '^(yup|decimal\\.js|dayjs(?:/.*)?)$': '<rootDir>/node_modules/$1',
   },
