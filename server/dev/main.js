@@ -20,7 +20,10 @@ function printSignInCode(email) {
   }
 }
 
-const smtpCatcher = await startSmtpCatcher({ onEmail: printSignInCode });
+const smtpCatcher = await startSmtpCatcher({
+  onEmail: printSignInCode,
+  getRefusalCode: address => (address.endsWith('.invalid') ? 550 : undefined),
+});
 const config = readDevConfig({ ...process.env, SMTP_URL: smtpCatcher.url });
 const dependencies = createDependencies(config, {
   paymentGateway: createFakeGateway(config.publicUrl),

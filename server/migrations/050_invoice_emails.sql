@@ -8,7 +8,7 @@ CREATE TABLE invoice_emails (
   credit_note_id uuid REFERENCES credit_notes,
   recipient_email text NOT NULL,
   is_automatic boolean NOT NULL,
-  -- "cancelled" is a reminder or receipt that was no longer true when its job ran.
+  -- "cancelled" is an e-mail that was no longer true when its job ran.
   status text NOT NULL DEFAULT 'queued' CHECK (status IN ('queued', 'sent', 'undeliverable', 'cancelled')),
   -- The UAE date whose daily limit the e-mail counts towards.
   date date NOT NULL,

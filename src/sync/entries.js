@@ -22,6 +22,10 @@ export const isConflict = error => error?.code === 'version_conflict';
 /** The record was deleted or sent elsewhere, so no correction can update it. */
 export const isRecordGone = error => GONE_CODES.includes(error?.code);
 
+/** No correction of the input can resolve this refusal. */
+export const isChangedElsewhere = error =>
+  isConflict(error) || isRecordGone(error);
+
 const isForSameRecord = (left, right) => left.record.id === right.record.id;
 
 /** Returns the version that the server gives the record when it applies `entry`. */

@@ -11,6 +11,7 @@ import {
   getInvoice,
   postPaidEvent,
   sendInvoice,
+  voidInvoice,
 } from '../support/invoices.js';
 import { downloadPdf } from '../support/pdf.js';
 import { startTestServer } from '../support/testServer.js';
@@ -131,6 +132,16 @@ test('resends once for a repeated request', async () => {
   await readBody(resendInvoice(owner, invoice, id));
 
   assert.equal((await deliverEmails(invoice.recipient.email)).length, 2);
+});
+
+test('sends no plain invoice that was voided before delivery', async () => {
+  const owner = await server.createOwner({ vatRegistered: false });
+  const invoice = await createSentInvoice(owner, { vatRate: 'none' });
+  await readBody(voidInvoice(owner, invoice));
+
+  await server.runJobs();
+
+  assert.deepEqual(server.listEmails(invoice.recipient.email), []);
 });
 
 test('rejects an e-mail of a draft', async () => {

@@ -32,11 +32,19 @@ async function loadContext({ pool, clock, config }, companyId, email) {
   };
 }
 
-/** An e-mail can wait out an SMTP outage, during which the invoice is paid or the payment reversed. */
+/** An e-mail can wait out an SMTP outage, during which the invoice is paid or voided, or the payment reversed. */
 function isObsolete({ kind, invoice, payment, currentDate }) {
-  return kind === 'reminder'
-    ? getInvoiceStatus(invoice, currentDate) !== 'overdue'
-    : Boolean(payment?.reversedAt);
+  switch (kind) {
+    case 'invoice':
+      // A voided tax invoice is still delivered, because its credit note refers to it.
+      return Boolean(invoice.voidDate) && !invoice.isTaxInvoice;
+    case 'reminder':
+      return getInvoiceStatus(invoice, currentDate) !== 'overdue';
+    case 'receipt':
+      return Boolean(payment.reversedAt);
+    default:
+      return false;
+  }
 }
 
 async function listAttachments(dependencies, { kind, invoice, creditNote }) {

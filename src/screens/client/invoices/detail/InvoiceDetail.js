@@ -10,6 +10,7 @@ import InvoiceContent from './InvoiceContent';
 import InvoiceHistory from './InvoiceHistory';
 import InvoiceShortcuts from './InvoiceShortcuts';
 import InvoiceSummary from './InvoiceSummary';
+import UndeliverableNotice from './UndeliverableNotice';
 import { useInvoiceActions } from './useInvoiceActions';
 import VoidSheet from './VoidSheet';
 
@@ -40,6 +41,12 @@ export default function InvoiceDetail({ invoice }) {
     >
       <ScrollContent>
         <InvoiceSummary invoice={invoice} />
+        {actions.resend && (
+          <UndeliverableNotice
+            invoice={invoice}
+            resendAction={actions.resend}
+          />
+        )}
         <InvoiceShortcuts actions={actions} />
         <InvoiceContent invoice={invoice} />
         {invoice.status !== 'draft' && <InvoiceHistory invoice={invoice} />}

@@ -66,13 +66,6 @@ export default function InvoiceHistory({ invoice }) {
         onPress: () => navigation.push('FilePreview', file),
       };
     }
-    if (isOwner && event.type === 'undeliverable') {
-      return {
-        label: t('invoices.checkAddress'),
-        onPress: () =>
-          navigation.push('CustomerDetail', { customerId: invoice.customerId }),
-      };
-    }
     if (
       isOwner &&
       event.type === 'payment' &&

@@ -11,6 +11,7 @@ import { getInvoiceFile } from '../../../../api/invoices';
 import { useForm } from '../../../../components/form/useForm';
 import { useCompany } from '../../../../hooks/useCompanies';
 import { useDraftWrites, useSendInvoice } from '../../../../hooks/useInvoices';
+import { isChangedElsewhere } from '../../../../sync/entries';
 import { getCurrentDate } from '../../../../utils/currentDate';
 import { showSavedToast, showToast } from '../../../../utils/toast';
 
@@ -34,18 +35,26 @@ export function useInvoiceForm(
 
   async function saveDraft(values) {
     const { recipient } = form.values;
-    const result = await saveRecord({
-      ...values,
-      ...calculateInvoiceTotals(values.lines),
-      id: draft.id,
-      version: savedDraft?.version,
-      status: 'draft',
-      recipient,
-      customerName: recipient.name,
-    });
-    setSavedDraft(result.record);
-    form.markSaved();
-    return result;
+    try {
+      const result = await saveRecord({
+        ...values,
+        ...calculateInvoiceTotals(values.lines),
+        id: draft.id,
+        version: savedDraft?.version,
+        status: 'draft',
+        recipient,
+        customerName: recipient.name,
+      });
+      setSavedDraft(result.record);
+      form.markSaved();
+      return result;
+    } catch (error) {
+      // The sync queue keeps this input until the user chooses between the two versions.
+      if (isChangedElsewhere(error)) {
+        form.markSaved();
+      }
+      throw error;
+    }
   }
 
   async function saveAndSend(values, company) {
