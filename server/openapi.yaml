@@ -202,10 +202,14 @@ paths:
     $ref: 'openapi/exports.yaml#/paths/balanceSheet'
   /companies/{companyId}/exports/cash-flow:
     $ref: 'openapi/exports.yaml#/paths/cashFlow'
+  /companies/{companyId}/exports/tax-returns/{taxPeriodId}:
+    $ref: 'openapi/exports.yaml#/paths/taxReturn'
 
   # Tax
   /companies/{companyId}/vat-threshold:
     $ref: 'openapi/tax.yaml#/paths/vatThreshold'
+  /companies/{companyId}/vat-threshold/entries:
+    $ref: 'openapi/tax.yaml#/paths/turnoverEntries'
   /companies/{companyId}/tax-periods:
     $ref: 'openapi/tax.yaml#/paths/periods'
   /companies/{companyId}/tax-periods/{taxPeriodId}/summary:

@@ -1,5 +1,6 @@
 import { addMonths, getMonthStart } from '../../server/domain/src/dates.js';
 import { listTaxPeriods, requestFiling } from '../../server/dev/taxActions.js';
+import { createTransaction } from '../../server/test/support/ledger.js';
 import {
   createSale,
   markFiledElsewhere,
@@ -54,6 +55,9 @@ test('corporate tax', async ({ phone, backend, t, capture }) => {
   await capture('corporate-tax');
   await phone.getText(t('tax.steps.tax')).scrollIntoViewIfNeeded();
   await capture('corporate-tax-steps');
+  await phone.pressText(t('tax.steps.costs'));
+  await capture('corporate-tax-entries');
+  await phone.press(t('common.back'));
   await phone.pressText(t('tax.inputs.title'));
   await phone.fill(t('tax.inputs.losses'), '12,50');
   await phone.press(t('common.save'));
@@ -72,6 +76,8 @@ test('VAT threshold', async ({ phone, backend, t, capture }) => {
   );
   await openTaxTab(phone, t, owner);
   await capture('vat-threshold');
+  await phone.pressText(t('tax.threshold.turnover'));
+  await capture('turnover-entries');
 });
 
 test('filing snapshot', async ({ phone, backend, t, capture }) => {
@@ -87,9 +93,36 @@ test('disclosure and payment', async ({ phone, backend, t, capture }) => {
   const { owner, period } = await createEndedQuarter(backend);
   await markFiledElsewhere(owner, period);
   await createSale(owner, period.end, 240000);
+  await createTransaction(owner, {
+    date: period.end,
+    category: 'other_expense',
+    amount: '3672',
+    taxTreatment: 'reverse_charge',
+  });
   await openTaxTab(phone, t, owner);
   await phone.pressText(t('tax.statuses.disclosure'));
   await capture('vat-disclosure');
+  await phone.press(t('tax.view'));
+  await capture('vat-late-entries');
+  await phone.press(t('common.back'));
+  await phone.press(t('tax.disclosure.record'));
+  await capture('vat-disclosure-confirmation');
+  await phone.press(t('tax.yesFiled'));
+  await phone
+    .getControl(t('tax.disclosure.record'))
+    .waitFor({ state: 'hidden' });
+  await capture('vat-disclosed');
   await phone.press(t('tax.recordPayment'));
   await capture('tax-payment');
+});
+
+test("a client's tax", async ({ phone, backend, t, capture }) => {
+  await phone.open(await backend.getSeededAdvisor());
+  await phone.press(t('advisor.clients'));
+  await phone.pressText('Palm Studio FZCO');
+  await phone.pressText(t('books.title'));
+  await phone.openTab(t('books.tabs.tax'));
+  await capture('client-tax');
+  await phone.pressText(t('tax.seeReturn.vat'));
+  await capture('client-vat-return');
 });

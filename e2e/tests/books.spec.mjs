@@ -1,4 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import {
+  createPayment,
+  createSentInvoice,
+} from '../../server/test/support/invoices.js';
 import { createTransaction } from '../../server/test/support/ledger.js';
 import { expect, test } from '../support/fixtures.mjs';
 
@@ -92,4 +96,34 @@ test('the ledger export follows the search', async ({ phone, backend }) => {
   expect(csvText.split('\r\n').slice(1, -1)).toEqual([
     `${backend.currentDate},Rent,قهوة & شاي,,-400.00,0.00,,Entered by hand,`,
   ]);
+});
+
+test("a payment's ledger row opens its invoice", async ({ phone, backend }) => {
+  const owner = await backend.createOwner();
+  const { currentDate } = backend;
+  await createPayment(
+    owner,
+    await createSentInvoice(owner, {
+      issueDate: currentDate,
+      dueDate: currentDate,
+    }),
+  );
+  await openBooks(phone, owner);
+
+  await phone.pressText('40.00');
+
+  await expect(phone.getText('Brand workshop')).toBeVisible();
+});
+
+test('closing cash opens the entries that add up to it', async ({
+  phone,
+  backend,
+}) => {
+  await openBooks(phone, await createOwnerWithRent(backend));
+  await phone.openTab('Reports');
+  await phone.press('Cash flow', 'radio');
+
+  await phone.getValueRow('Cash at the end', '−400.00').click();
+
+  await expect(phone.getText('Studio rent')).toBeVisible();
 });

@@ -1,7 +1,12 @@
 import { addMonths, getMonthStart } from '../../server/domain/src/dates.js';
 import { listTaxPeriods, requestFiling } from '../../server/dev/taxActions.js';
 import { createTransaction } from '../../server/test/support/ledger.js';
-import { createSale } from '../../server/test/support/tax.js';
+import {
+  createSale,
+  markFiledElsewhere,
+  postTaxPayment,
+} from '../../server/test/support/tax.js';
+import { readBody } from '../support/backend.mjs';
 import { buildPdf, moveCase, openCaseAsAdvisor } from '../support/cases.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
@@ -100,4 +105,52 @@ test('the owner confirms figures that changed after the request', async ({
 
   await expect(phone.getControl('Follow the filing')).toBeVisible();
   await expect(phone.getText('850.00')).toBeVisible();
+});
+
+test("a VAT payment's ledger row opens its period", async ({
+  phone,
+  backend,
+}) => {
+  const { owner, period } = await createEndedQuarter(backend);
+  await markFiledElsewhere(owner, period);
+  await readBody(
+    postTaxPayment(owner, period, { amount: '750', date: backend.currentDate }),
+  );
+  await phone.open(owner);
+  await phone.openTab('Books');
+
+  await phone.pressText('−750.00');
+
+  await expect(phone.getText('Paid AED 750.00')).toBeVisible();
+});
+
+test('a recorded disclosure adds to the VAT to pay', async ({
+  phone,
+  backend,
+}) => {
+  const { owner, period } = await createEndedQuarter(backend);
+  await markFiledElsewhere(owner, period);
+  await createSale(owner, period.end, 240000);
+  await phone.open(owner);
+  await phone.openTab('Books');
+  await phone.openTab('Tax');
+  await phone.pressText('Disclosure needed');
+
+  await phone.press('Mark the disclosure as filed');
+  await phone.press("Yes, it's filed");
+
+  await expect(phone.getText('12,750.00')).toBeVisible();
+});
+
+test('a VAT return exports under its dates', async ({ phone, backend }) => {
+  const { owner, period } = await createEndedQuarter(backend);
+  await openFirstQuarter(phone, owner);
+  await expect(phone.getText('Total outputs')).toBeVisible();
+
+  const download = phone.page.waitForEvent('download');
+  await phone.press('Export as CSV');
+
+  expect((await download).suggestedFilename()).toBe(
+    `vat-return_${period.start}_${period.end}.csv`,
+  );
 });

@@ -9,6 +9,8 @@ CREATE TABLE tax_periods (
   -- Null for an open period and for one that was filed elsewhere.
   case_id uuid UNIQUE REFERENCES cases DEFERRABLE INITIALLY DEFERRED,
   snapshot jsonb,
+  -- The latest journal line when the snapshot was stored.
+  last_line_id bigint,
   filing_reference text,
   losses_brought_forward numeric(18, 2),
   has_earlier_revenue_above_limit boolean NOT NULL DEFAULT false,

@@ -71,6 +71,16 @@ paths:
       responses:
         '200': { $ref: '#/responses/Csv' }
         default: { $ref: 'common.yaml#/responses/Error' }
+  taxReturn:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+      - $ref: 'tax.yaml#/parameters/taxPeriodId'
+    get:
+      operationId: exportTaxReturn
+      description: A VAT return box by box, or a corporate tax estimate step by step.
+      responses:
+        '200': { $ref: '#/responses/Csv' }
+        default: { $ref: 'common.yaml#/responses/Error' }
 parameters:
   status:
     {

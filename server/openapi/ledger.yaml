@@ -191,6 +191,9 @@ schemas:
       date: { $ref: 'common.yaml#/schemas/Date' }
       account: { type: string }
       treatment: { type: string }
+      netAmount:
+        allOf: [{ $ref: 'common.yaml#/schemas/Amount' }]
+        description: The value of a late entry that leaves the net VAT unchanged, whose amount is zero.
       amount: { $ref: 'common.yaml#/schemas/Amount' }
       source:
         {

@@ -18,6 +18,29 @@ paths:
                   requirement: voluntary,
                 }
         default: { $ref: 'common.yaml#/responses/Error' }
+  turnoverEntries:
+    parameters:
+      - $ref: 'common.yaml#/parameters/companyId'
+    get:
+      operationId: listTurnoverEntries
+      parameters:
+        - $ref: 'common.yaml#/parameters/limit'
+        - $ref: 'common.yaml#/parameters/cursor'
+      responses:
+        '200':
+          description: A page of the entries that add up to the taxable turnover, latest first.
+          content: &entryPage
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: { $ref: 'ledger.yaml#/schemas/Entry' }
+                  nextCursor: { $ref: 'common.yaml#/schemas/Cursor' }
+              example: { items: [], nextCursor: null }
+        default: { $ref: 'common.yaml#/responses/Error' }
   periods:
     parameters:
       - $ref: 'common.yaml#/parameters/companyId'
@@ -48,6 +71,7 @@ paths:
                     status: open
                     caseId: null
                     isHistorical: false
+                    disclosedVat: '0.00'
                     outstandingAmount: null
                     requiresDisclosure: false
                 nextCursor: null
@@ -97,6 +121,7 @@ paths:
                 warnings: [{ code: missing_receipts, count: 2 }]
                 unreportedVat: null
                 disclosedVat: '0.00'
+                revisedTax: null
                 inputs: {}
                 payments: []
         default: { $ref: 'common.yaml#/responses/Error' }
@@ -117,19 +142,7 @@ paths:
       responses:
         '200':
           description: A page of the entries behind a box, a warning or a corporate tax step, latest first.
-          content:
-            application/json:
-              schema:
-                type: object
-                required: [items, nextCursor]
-                properties:
-                  items:
-                    {
-                      type: array,
-                      items: { $ref: 'ledger.yaml#/schemas/Entry' },
-                    }
-                  nextCursor: { $ref: 'common.yaml#/schemas/Cursor' }
-              example: { items: [], nextCursor: null }
+          content: *entryPage
         default: { $ref: 'common.yaml#/responses/Error' }
   inputs:
     parameters: *periodParameters
@@ -156,6 +169,7 @@ paths:
     parameters: *periodParameters
     put:
       operationId: markFiledElsewhere
+      description: Needs an open period that has ended.
       responses: *summaryResponses
     delete:
       operationId: unmarkFiledElsewhere

@@ -13,6 +13,7 @@ schemas:
         status,
         caseId,
         isHistorical,
+        disclosedVat,
         outstandingAmount,
         requiresDisclosure,
       ]
@@ -33,6 +34,7 @@ schemas:
       filingReference: { $ref: 'common.yaml#/schemas/NullableText' }
       isHistorical:
         { type: boolean, description: It was due before the company was added. }
+      disclosedVat: { $ref: 'common.yaml#/schemas/Amount' }
       outstandingAmount: { $ref: '#/schemas/NullableAmount' }
       requiresDisclosure: { type: boolean }
   TaxFigures:
@@ -101,7 +103,7 @@ schemas:
             filingErrorCode,
             warnings,
             unreportedVat,
-            disclosedVat,
+            revisedTax,
             inputs,
             payments,
           ]
@@ -115,7 +117,7 @@ schemas:
           filingErrorCode: { $ref: 'common.yaml#/schemas/NullableText' }
           warnings: { type: array, items: { $ref: '#/schemas/TaxWarning' } }
           unreportedVat: { $ref: '#/schemas/NullableAmount' }
-          disclosedVat: { $ref: 'common.yaml#/schemas/Amount' }
+          revisedTax: { $ref: '#/schemas/NullableAmount' }
           inputs: { $ref: '#/schemas/CorporateTaxInputs' }
           payments:
             type: array

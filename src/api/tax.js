@@ -1,3 +1,4 @@
+/** @typedef {import('./schema').components['schemas']['Entry']} Entry */
 /** @typedef {import('./schema').components['schemas']['TaxPeriod']} TaxPeriod */
 /** @typedef {import('./schema').components['schemas']['TaxSummary']} TaxSummary */
 /** @typedef {import('./schema').components['schemas']['VatThreshold']} VatThreshold */
@@ -13,10 +14,17 @@ export const listTaxPeriods = (client, companyId) =>
 export const getTaxSummary = (client, companyId, taxPeriodId) =>
   client.get(`${ITEM_ROUTE}/summary`, { path: { companyId, taxPeriodId } });
 
-/** @returns {Promise<{ items: import('./schema').components['schemas']['Entry'][], nextCursor: string | null }>} */
+/** @returns {Promise<{ items: Entry[], nextCursor: string | null }>} */
 export const listTaxEntries = (client, companyId, { taxPeriodId, ...query }) =>
   client.get(`${ITEM_ROUTE}/entries`, {
     path: { companyId, taxPeriodId },
+    query,
+  });
+
+/** @returns {Promise<{ items: Entry[], nextCursor: string | null }>} */
+export const listTurnoverEntries = (client, companyId, query) =>
+  client.get('/companies/{companyId}/vat-threshold/entries', {
+    path: { companyId },
     query,
   });
 

@@ -4,6 +4,7 @@ import {
   getVatThreshold,
   listTaxEntries,
   listTaxPeriods,
+  listTurnoverEntries,
   markFiledElsewhere,
   recordDisclosure,
   recordTaxPayment,
@@ -28,6 +29,8 @@ export const useTaxSummary = taxPeriodId =>
   useCompanyQuery(SUMMARY_KEY, getTaxSummary, taxPeriodId);
 export const useTaxEntries = filter =>
   useCompanyList('taxEntries', listTaxEntries, filter);
+export const useTurnoverEntries = () =>
+  useCompanyList('turnoverEntries', listTurnoverEntries, {});
 export const useVatThreshold = () =>
   useCompanyQuery(['tax', 'vatThreshold'], getVatThreshold, null);
 

@@ -1,3 +1,4 @@
+import { addDays } from './dates.js';
 import { isZeroAmount, negateAmount, ZERO_AMOUNT } from './money.js';
 
 /**
@@ -57,6 +58,11 @@ export function buildBalanceSheetTable(report) {
 }
 
 export function buildCashFlowTable(report) {
+  const getCashEntries = endDate => ({
+    account: 'cash',
+    side: 'debit',
+    endDate,
+  });
   const buildSection = (direction, total) => ({
     name: direction,
     rows: [
@@ -78,9 +84,16 @@ export function buildCashFlowTable(report) {
     {
       name: 'cash',
       rows: [
-        { name: 'opening_cash', amount: report.openingCash },
+        {
+          name: 'opening_cash',
+          amount: report.openingCash,
+          entries: getCashEntries(addDays(report.startDate, -1)),
+        },
         { name: 'net_cash_flow', amount: report.netCashFlow, transactions: {} },
-        createTotalRow('closing_cash', report.closingCash),
+        {
+          ...createTotalRow('closing_cash', report.closingCash),
+          entries: getCashEntries(report.endDate),
+        },
       ],
     },
   ];

@@ -70,12 +70,16 @@ const SCHEDULES = {
     isApplicable: company => company.vatRegistered,
     getFirstDate: company =>
       getLaterDate(company.vatRegistrationDate, VAT_RULES.effectiveDate),
+    // A company that registers again has no period for the time in between.
+    getNextDate: (company, lastFixedEnd) =>
+      getLaterDate(company.vatRegistrationDate, addDays(lastFixedEnd, 1)),
     getEnd: getVatPeriodEnd,
     getDueDate: getVatDueDate,
   },
   ct: {
     isApplicable: company => company.status === 'licensed',
     getFirstDate: getFirstCorporateTaxDate,
+    getNextDate: (_company, lastFixedEnd) => addDays(lastFixedEnd, 1),
     getEnd: getCorporateTaxPeriodEnd,
     getDueDate: getCorporateTaxDueDate,
   },
@@ -99,7 +103,7 @@ export function generateTaxPeriods(
   }
   const periods = [];
   let start = lastFixedEnd
-    ? addDays(lastFixedEnd, 1)
+    ? schedule.getNextDate(company, lastFixedEnd)
     : schedule.getFirstDate(company);
   do {
     const end = schedule.getEnd(company, start);
@@ -112,6 +116,8 @@ export function generateTaxPeriods(
 /** A period that was due before the company was added has no reminder, overdue warning or filing order. */
 export const isHistoricalPeriod = (company, period) =>
   period.dueDate < getUaeDate(company.createdAt);
+
+export const hasPeriodEnded = (period, currentDate) => period.end < currentDate;
 
 /** Returns the oldest period of `taxType` that still needs a filing request. `periods` is oldest first. */
 export const findNextOpenPeriod = (periods, taxType) =>
@@ -127,7 +133,7 @@ export function getFilingErrorCode(period, periods, currentDate) {
   if (period.status !== 'open') {
     return 'tax_period_not_open';
   }
-  if (period.end >= currentDate) {
+  if (!hasPeriodEnded(period, currentDate)) {
     return 'tax_period_not_ended';
   }
   const isInOrder =

@@ -55,7 +55,17 @@ export function listTaxTreatments({ direction, category }) {
   return category === 'asset' ? ['reverse_charge'] : PURCHASE_TREATMENTS;
 }
 
-function getVatErrorCode(transaction, company) {
+/** A saved sale keeps its VAT after a deregistration, for as long as it keeps its date. */
+function canChargeVat(date, { company, savedTransaction }) {
+  return (
+    isVatRegisteredOn(company, date) ||
+    (savedTransaction?.date === date &&
+      isSale(savedTransaction) &&
+      isPositiveAmount(savedTransaction.vatAmount ?? ZERO_AMOUNT))
+  );
+}
+
+function getVatErrorCode(transaction, context) {
   const { values } = parseInput(amountsSchema, transaction);
   if (!values || !isPositiveAmount(values.vatAmount)) {
     return null;
@@ -63,7 +73,7 @@ function getVatErrorCode(transaction, company) {
   if (!canCarryVat(transaction)) {
     return 'vat_not_allowed';
   }
-  if (isSale(transaction) && !isVatRegisteredOn(company, transaction.date)) {
+  if (isSale(transaction) && !canChargeVat(transaction.date, context)) {
     return 'vat_charged_unregistered';
   }
   return compareAmounts(values.vatAmount, values.amount) >= 0
@@ -78,7 +88,7 @@ const amountsSchema = yup.object({
     .default(ZERO_AMOUNT),
 });
 
-/** `amount` includes `vatAmount`. Validation context: `{ company }`. */
+/** `amount` includes `vatAmount`. Validation context: `{ company, savedTransaction? }`. */
 export const transactionSchema = amountsSchema.shape({
   date: createDateField().required('required'),
   direction: createChoiceField(['income', 'expense']).required('required'),
@@ -88,7 +98,7 @@ export const transactionSchema = amountsSchema.shape({
     (_vatAmount, context) => {
       const errorCode = getVatErrorCode(
         context.parent,
-        context.options.context.company,
+        context.options.context,
       );
       return errorCode ? context.createError({ message: errorCode }) : true;
     },

@@ -3,6 +3,7 @@ import { companySchema } from '@marsa/domain/companies';
 import { runInTransaction } from '../database/pool.js';
 import { requireValidInput } from '../http/contract.js';
 import { createRuleError, createValidationError } from '../http/errors.js';
+import { prepareVatSettingsChange } from '../tax/vatSettings.js';
 import { runWithCompanyLock } from './lock.js';
 import {
   findAccessibleCompany,
@@ -37,18 +38,20 @@ export function addExistingCompany({ pool, clock }, owner, input) {
 }
 
 /** Fields that `changes` omits keep their value. */
-export function editCompany({ pool }, companyId, changes) {
-  return runWithCompanyLock(pool, companyId, (client, company) => {
+export function editCompany({ pool, clock }, companyId, changes) {
+  return runWithCompanyLock(pool, companyId, async (client, company) => {
     if (company.status !== 'licensed') {
       throw createRuleError(
         'company_not_licensed',
         `Company status is "${company.status}"; settings require "licensed"`,
       );
     }
-    return updateCompany(
-      client,
-      companyId,
-      requireValidInput(companySchema, { ...company, ...changes }),
-    );
+    const values = requireValidInput(companySchema, { ...company, ...changes });
+    await prepareVatSettingsChange(client, {
+      company,
+      values,
+      currentDate: clock.getCurrentDate(),
+    });
+    return updateCompany(client, companyId, values);
   });
 }

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { createInvalidCharactersError } from '../http/errors.js';
 import { getTranslator } from '../i18n/index.js';
+import { loadReadScope } from '../tax/periods.js';
 import { sendCsv } from './csv.js';
 import {
   generateInvoiceRows,
@@ -12,6 +13,7 @@ import {
   listCashFlowRows,
   listProfitAndLossRows,
 } from './reports.js';
+import { listTaxReturnRows } from './taxReturn.js';
 
 const ROW_SOURCES = {
   transactions: generateTransactionRows,
@@ -43,6 +45,19 @@ export function createExportsRouter(dependencies) {
       },
     );
   }
+
+  router.get(
+    '/companies/:companyId/exports/tax-returns/:taxPeriodId',
+    async ({ company, user, params }, response) => {
+      const scope = await loadReadScope(
+        dependencies,
+        company,
+        params.taxPeriodId,
+      );
+      const rows = await listTaxReturnRows(getTranslator(user.language), scope);
+      await sendCsv(response, 'tax-return.csv', rows);
+    },
+  );
 
   return router;
 }

@@ -48,7 +48,7 @@ export async function postJournalEntry(
   );
 }
 
-async function getCurrentEntry(client, transactionId) {
+export async function getCurrentEntry(client, transactionId) {
   const entry = await queryRow(
     client,
     sql`
@@ -73,10 +73,8 @@ function serializeLines(lines) {
     .join();
 }
 
-/** True when a transaction's current journal entry consists of exactly `lines`. */
-export async function isPostedAs(client, transactionId, lines) {
-  const entry = await getCurrentEntry(client, transactionId);
-  return serializeLines(entry.lines) === serializeLines(lines);
+export function areLinesEqual(leftLines, rightLines) {
+  return serializeLines(leftLines) === serializeLines(rightLines);
 }
 
 /** Reverses a transaction's current journal entry, with that entry's date. */

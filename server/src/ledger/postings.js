@@ -40,7 +40,8 @@ function buildExpenseLines(transaction, isRegistered) {
   }
   // VAT that cannot be recovered is part of the cost.
   const lines = [cashLine, createDebitLine(category, amount, treatment)];
-  if (treatment === TREATMENTS.reverseCharge && isRegistered) {
+  // The pair cancels out. An unregistered company posts it too, because its registration can be backdated.
+  if (treatment === TREATMENTS.reverseCharge) {
     const reverseChargeVat = calculateVatOnNet(amount);
     lines.push(
       createCreditLine(
@@ -58,11 +59,15 @@ function buildExpenseLines(transaction, isRegistered) {
   return lines;
 }
 
-/** Returns the journal lines of a manual transaction. Income is the mirror image of an expense. */
-export function buildTransactionLines(company, transaction) {
+/**
+ * Returns the journal lines of a manual transaction. Income is the mirror image of an expense.
+ * @param [postedLines] Its current lines on the same date. VAT that they claim stays recoverable after a deregistration.
+ */
+export function buildTransactionLines(company, transaction, postedLines = []) {
   const lines = buildExpenseLines(
     transaction,
-    isVatRegisteredOn(company, transaction.date),
+    isVatRegisteredOn(company, transaction.date) ||
+      postedLines.some(line => line.treatment === TREATMENTS.standardPurchase),
   );
   return transaction.direction === 'expense' ? lines : reverseLines(lines);
 }

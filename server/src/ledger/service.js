@@ -5,7 +5,8 @@ import { requireValidInput } from '../http/contract.js';
 import { createRuleError, requireFound } from '../http/errors.js';
 import { requireCurrentVersion, shouldApplyEdit } from '../http/versioning.js';
 import {
-  isPostedAs,
+  areLinesEqual,
+  getCurrentEntry,
   postJournalEntry,
   reverseTransactionEntry,
 } from './journal.js';
@@ -69,16 +70,18 @@ export function editTransaction({ pool }, companyId, transactionId, input) {
     const transaction = requireManualTransaction(
       await findTransaction(client, companyId, transactionId),
     );
-    const values = requireValidInput(transactionSchema, input, { company });
+    const values = requireValidInput(transactionSchema, input, {
+      company,
+      savedTransaction: transaction,
+    });
     if (!shouldApplyEdit(transaction, input.version, values)) {
       return transaction;
     }
-    const lines = buildTransactionLines(company, values);
+    const entry = await getCurrentEntry(client, transactionId);
+    const postedLines = values.date === entry.date ? entry.lines : [];
+    const lines = buildTransactionLines(company, values, postedLines);
     // Reposting an unchanged entry would put a pair of late entries into the next VAT return.
-    if (
-      values.date !== transaction.date ||
-      !(await isPostedAs(client, transactionId, lines))
-    ) {
+    if (!areLinesEqual(lines, postedLines)) {
       await reverseTransactionEntry(client, transactionId);
       await postJournalEntry(client, {
         companyId,

@@ -1,9 +1,9 @@
+import { negateAmount, ZERO_AMOUNT } from '@marsa/domain/money';
 import { COST_CATEGORIES } from '@marsa/domain/transactions';
 import { join } from 'sql-template-tag';
-import { sql } from '../database/query.js';
+import { empty, sql } from '../database/query.js';
 import { createValidationError } from '../http/errors.js';
 import { ACCOUNTS, TREATMENTS } from '../ledger/accounts.js';
-import { EARLIEST_DATE } from '../ledger/balances.js';
 import { listEntries } from '../ledger/entries.js';
 import {
   listDisclosureCoverage,
@@ -11,7 +11,10 @@ import {
 } from './coverageQueries.js';
 import { calculateReturn } from './figures.js';
 import { findLateSegment } from './summary.js';
-import { PRE_REGISTRATION_TREATMENTS } from './vatSegments.js';
+import {
+  getCoverageStart,
+  PRE_REGISTRATION_TREATMENTS,
+} from './vatSegments.js';
 
 const createNetGroup = (treatment, isCredit) => ({
   condition: sql`treatment = ${treatment} AND account <> ${ACCOUNTS.vat}`,
@@ -34,7 +37,7 @@ const BOX_GROUPS = {
   purchases_vat: createVatGroup(TREATMENTS.standardPurchase, false),
 };
 
-/** One line per entry, with the VAT that it adds to box 14, or its net amount when it adds none. */
+/** The VAT lines that change box 14, and the net lines of the supplies that don't. */
 const CORRECTION_GROUP = {
   condition: sql`(
     treatment = ANY(${PRE_REGISTRATION_TREATMENTS}) AND account = ${ACCOUNTS.vat}
@@ -79,10 +82,10 @@ const CORRECTION_SEGMENT_LOADERS = {
 
 /** The planner assumes that `<@` matches few rows and would sort the whole quarter, so the condition negates the complement. */
 function buildSegmentCondition(periods, { sourcePeriodId, lineIds }) {
-  const { start, end } = periods.find(({ id }) => id === sourcePeriodId);
-  const isFirstPeriod = sourcePeriodId === periods[0].id;
+  const period = periods.find(({ id }) => id === sourcePeriodId);
+  const { start, end } = period;
   return sql`(
-    date BETWEEN ${isFirstPeriod ? EARLIEST_DATE : start} AND ${end}
+    date BETWEEN ${getCoverageStart(periods, period)} AND ${end}
     AND (date >= ${start} OR treatment = ANY(${PRE_REGISTRATION_TREATMENTS}))
     AND id >= coalesce(lower(${lineIds}::int8multirange), 0)
     AND NOT id <@ ('{(,)}'::int8multirange - ${lineIds}::int8multirange)
@@ -108,8 +111,11 @@ async function buildGroup(scope, groupName) {
   const { period } = scope;
   if (DATED_GROUPS[groupName]) {
     const { condition, isCredit } = DATED_GROUPS[groupName];
+    // A corporate tax step shows the snapshot's figure, while a VAT warning follows the books.
+    const isSnapshot = period.taxType === 'ct' && period.snapshot;
     return {
-      condition: sql`${condition} AND date BETWEEN ${period.start} AND ${period.end}`,
+      condition: sql`${condition} AND date BETWEEN ${period.start} AND ${period.end}
+        ${isSnapshot ? sql`AND id <= ${period.lastLineId}` : empty}`,
       isCredit,
     };
   }
@@ -129,10 +135,24 @@ async function buildGroup(scope, groupName) {
       );
 }
 
+/** A correction's amounts add up to its change of box 14, so a net line counts as zero. */
+function toCorrectionEntry(entry) {
+  const { account, treatment, amount } = entry;
+  if (account === ACCOUNTS.vat) {
+    return entry;
+  }
+  const netAmount =
+    treatment === TREATMENTS.reverseCharge ? negateAmount(amount) : amount;
+  return { ...entry, amount: ZERO_AMOUNT, netAmount };
+}
+
 export async function listPeriodEntries(scope, { group, limit, cursor }) {
-  return listEntries(scope.database, scope.company.id, {
+  const page = await listEntries(scope.database, scope.company.id, {
     ...(await buildGroup(scope, group)),
     limit,
     cursor,
   });
+  return CORRECTION_SEGMENT_LOADERS[group]
+    ? { ...page, items: page.items.map(toCorrectionEntry) }
+    : page;
 }

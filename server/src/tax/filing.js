@@ -1,5 +1,5 @@
 import { corporateTaxInputsSchema } from '@marsa/domain/taxForms';
-import { getFilingErrorCode } from '@marsa/domain/taxPeriods';
+import { getFilingErrorCode, hasPeriodEnded } from '@marsa/domain/taxPeriods';
 import { getNetVat } from '@marsa/domain/vatReturn';
 import { requireValidInput } from '../http/contract.js';
 import { createRuleError } from '../http/errors.js';
@@ -9,8 +9,9 @@ import {
   listDisclosureCoverage,
 } from './coverageQueries.js';
 import { calculateReturn } from './figures.js';
-import { listPayments, updatePeriod } from './queries.js';
-import { canConfirmFigures, findLateSegment } from './summary.js';
+import { canConfirmFigures } from './periods.js';
+import { listPayments, updateLastLineId, updatePeriod } from './queries.js';
+import { findLateSegment } from './summary.js';
 
 // Every function here needs the company lock, and `scope` comes from loadWriteScope.
 
@@ -32,6 +33,7 @@ async function storeReturn(
     await insertCoverage(database, period.id, segment);
   }
   await updatePeriod(database, period.id, { ...changes, snapshot: figures });
+  await updateLastLineId(database, period.id);
   return figures;
 }
 
@@ -88,6 +90,7 @@ export async function reopenPeriod(client, taxPeriodId) {
     status: 'open',
     caseId: null,
     snapshot: null,
+    lastLineId: null,
   });
 }
 
@@ -97,6 +100,9 @@ export async function markFiledElsewhere(scope) {
   }
   if (scope.period.status !== 'open') {
     throw createPeriodError('tax_period_not_open', scope.period);
+  }
+  if (!hasPeriodEnded(scope.period, scope.currentDate)) {
+    throw createPeriodError('tax_period_not_ended', scope.period);
   }
   await storeReturn(scope, await calculateReturn(scope), { status: 'filed' });
 }

@@ -8,35 +8,73 @@ import { runWithCompanyLock } from '../companies/lock.js';
 import { requireFound } from '../http/errors.js';
 import { deletePeriods, listStoredPeriods, upsertPeriod } from './queries.js';
 
-const NEW_PERIOD = {
-  status: 'open',
-  paidAmount: ZERO_AMOUNT,
-  lossesBroughtForward: null,
-  hasEarlierRevenueAboveLimit: false,
-};
+const STAGES_BEFORE_AUTHORITY = [
+  'submitted',
+  'in_review',
+  'awaiting_documents',
+];
 
-/** Keeps the stored periods up to the last requested or filed one, and generates the rest from the company's settings. */
-function planPeriodsOfType(company, taxType, storedPeriods, currentDate) {
-  const lastFixedIndex = storedPeriods.findLastIndex(
-    period => period.status !== 'open',
+const NEW_PERIOD = { status: 'open', paidAmount: ZERO_AMOUNT };
+
+/** True until the period's case is with the authority. */
+export const canConfirmFigures = period =>
+  period.status === 'open' ||
+  STAGES_BEFORE_AUTHORITY.includes(period.caseStage);
+
+/** Returns the periods up to the last requested or filed one, which no settings change affects. */
+export const listFixedPeriods = periods =>
+  periods.slice(
+    0,
+    periods.findLastIndex(period => period.status !== 'open') + 1,
   );
+
+/** Returns the generated period with a stored period's end, or else the first that reaches its start. */
+const findReplacement = (generatedPeriods, { start, end }) =>
+  generatedPeriods.find(period => period.end === end) ??
+  generatedPeriods.find(period => period.end >= start);
+
+/** A period takes over the owner's inputs from the stored periods that it replaces. */
+function mergePeriod(period, replacedPeriods) {
+  const storedPeriod = replacedPeriods.find(({ end }) => end === period.end);
+  return {
+    ...NEW_PERIOD,
+    ...storedPeriod,
+    ...period,
+    lossesBroughtForward:
+      replacedPeriods.find(row => row.lossesBroughtForward !== null)
+        ?.lossesBroughtForward ?? null,
+    hasEarlierRevenueAboveLimit: replacedPeriods.some(
+      row => row.hasEarlierRevenueAboveLimit,
+    ),
+    needsWrite:
+      storedPeriod?.start !== period.start || replacedPeriods.length > 1,
+  };
+}
+
+/** Keeps the fixed periods and generates the rest from the company's settings. A deregistered company keeps all. */
+function planPeriodsOfType(company, taxType, storedPeriods, currentDate) {
+  const fixedPeriods = listFixedPeriods(storedPeriods);
   const generatedPeriods = generateTaxPeriods(
     company,
     taxType,
     currentDate,
-    storedPeriods[lastFixedIndex]?.end,
+    fixedPeriods.at(-1)?.end,
   );
+  if (generatedPeriods.length === 0) {
+    return storedPeriods;
+  }
+  const openPeriods = storedPeriods.slice(fixedPeriods.length);
   return [
-    ...storedPeriods.slice(0, lastFixedIndex + 1),
-    ...generatedPeriods.map(period => {
-      const storedPeriod = storedPeriods.find(({ end }) => end === period.end);
-      return {
-        ...NEW_PERIOD,
-        ...storedPeriod,
-        ...period,
-        needsWrite: storedPeriod?.start !== period.start,
-      };
-    }),
+    ...fixedPeriods,
+    ...generatedPeriods.map(period =>
+      mergePeriod(
+        period,
+        openPeriods.filter(
+          openPeriod =>
+            findReplacement(generatedPeriods, openPeriod) === period,
+        ),
+      ),
+    ),
   ];
 }
 
@@ -76,16 +114,8 @@ export async function syncPeriods(client, company, currentDate) {
     return periods;
   }
   await deletePeriods(client, obsoleteIds);
-  for (const { taxType, start, end, dueDate } of periods.filter(
-    period => period.needsWrite,
-  )) {
-    await upsertPeriod(client, {
-      companyId: company.id,
-      taxType,
-      start,
-      end,
-      dueDate,
-    });
+  for (const period of periods.filter(({ needsWrite }) => needsWrite)) {
+    await upsertPeriod(client, company.id, period);
   }
   return (await planPeriods(client, company, currentDate)).periods;
 }

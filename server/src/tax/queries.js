@@ -5,6 +5,7 @@ import {
   queryRows,
   sql,
 } from '../database/query.js';
+import { TREATMENTS } from '../ledger/accounts.js';
 
 const MAX_WARNING_COUNT = 100;
 
@@ -23,13 +24,25 @@ export function listStoredPeriods(database, companyId) {
   );
 }
 
-/** Keeps the id and the owner's inputs of a period whose start moved. */
-export async function upsertPeriod(client, period) {
+/** Keeps the id of a period whose start moved. */
+export async function upsertPeriod(
+  client,
+  companyId,
+  {
+    taxType,
+    end,
+    dueDate,
+    start,
+    lossesBroughtForward,
+    hasEarlierRevenueAboveLimit,
+  },
+) {
+  const changes = { start, lossesBroughtForward, hasEarlierRevenueAboveLimit };
   await queryRow(
     client,
     sql`
-    INSERT INTO tax_periods ${buildValues(period)}
-    ON CONFLICT (company_id, tax_type, "end") DO UPDATE SET start = excluded.start`,
+    INSERT INTO tax_periods ${buildValues({ companyId, taxType, end, dueDate, ...changes })}
+    ON CONFLICT (company_id, tax_type, "end") DO UPDATE SET ${buildAssignments(changes)}`,
   );
 }
 
@@ -37,6 +50,14 @@ export async function updatePeriod(client, taxPeriodId, changes) {
   await queryRow(
     client,
     sql`UPDATE tax_periods SET ${buildAssignments(changes)} WHERE id = ${taxPeriodId}`,
+  );
+}
+
+/** Records which journal lines the period's snapshot includes. Needs the company lock. */
+export async function updateLastLineId(client, taxPeriodId) {
+  await queryRow(
+    client,
+    sql`UPDATE tax_periods SET last_line_id = (SELECT coalesce(max(id), 0) FROM journal_lines) WHERE id = ${taxPeriodId}`,
   );
 }
 
@@ -78,7 +99,10 @@ export async function countClaimsWithoutReceipt(
       SELECT 1 FROM transactions
       WHERE company_id = ${companyId} AND date BETWEEN ${start} AND ${end}
         AND vat_amount > 0 AND direction = 'expense' AND attachment_key IS NULL AND NOT is_deleted
-        AND source = 'manual' AND category <> 'revenue' AND tax_treatment IS NULL
+        AND (
+          SELECT bool_or(treatment = ${TREATMENTS.standardPurchase}) FROM journal_lines
+          WHERE entry_id = (SELECT max(id) FROM journal_entries WHERE transaction_id = transactions.id)
+        )
       ORDER BY date
       LIMIT ${MAX_WARNING_COUNT}
     ) AS claims`,

@@ -10,7 +10,11 @@ import {
 } from './filing.js';
 import { deletePayment, recordPayment } from './payments.js';
 import { loadReadScope, loadWriteScope } from './periods.js';
-import { getSummary, getVatThresholdProgress, listPeriods } from './summary.js';
+import { getSummary, listPeriods } from './summary.js';
+import {
+  getVatThresholdProgress,
+  listTurnoverEntries,
+} from './vatThreshold.js';
 
 const LIST_PATH = '/companies/:companyId/tax-periods';
 const ITEM_PATH = `${LIST_PATH}/:taxPeriodId`;
@@ -45,6 +49,13 @@ export function createTaxRouter(dependencies) {
     '/companies/:companyId/vat-threshold',
     async ({ company }, response) => {
       response.json(await getVatThresholdProgress(dependencies, company.id));
+    },
+  );
+
+  router.get(
+    '/companies/:companyId/vat-threshold/entries',
+    async ({ company, query }, response) => {
+      response.json(await listTurnoverEntries(dependencies, company.id, query));
     },
   );
 

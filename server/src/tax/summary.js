@@ -1,42 +1,11 @@
-import { addDays, addMonths } from '@marsa/domain/dates';
-import {
-  negateAmount,
-  subtractAmounts,
-  sumAmounts,
-  ZERO_AMOUNT,
-} from '@marsa/domain/money';
+import { subtractAmounts, sumAmounts, ZERO_AMOUNT } from '@marsa/domain/money';
 import { getFilingErrorCode } from '@marsa/domain/taxPeriods';
-import { VAT_RULES } from '@marsa/domain/taxRates';
-import {
-  getNetVat,
-  getVatRegistrationRequirement,
-  isNilVatTotals,
-} from '@marsa/domain/vatReturn';
-import { ACCOUNTS, TREATMENTS } from '../ledger/accounts.js';
-import { listAccountTotals } from '../ledger/balances.js';
-import { sumMovements } from './corporateTax.js';
+import { getNetVat, isNilVatTotals } from '@marsa/domain/vatReturn';
 import { calculateReturn } from './figures.js';
-import { listCurrentPeriods } from './periods.js';
+import { canConfirmFigures, listCurrentPeriods } from './periods.js';
 import { listPayments } from './queries.js';
 import { listUnreportedSegments } from './vatSegments.js';
 import { listWarnings } from './warnings.js';
-
-const STAGES_BEFORE_AUTHORITY = [
-  'submitted',
-  'in_review',
-  'awaiting_documents',
-];
-const TAXABLE_SALE_TREATMENTS = [
-  TREATMENTS.standardSale,
-  TREATMENTS.zeroRated,
-  TREATMENTS.unmarkedSale,
-  TREATMENTS.unregisteredSale,
-];
-
-/** True until the period's case is with the authority. */
-export const canConfirmFigures = period =>
-  period.status === 'open' ||
-  STAGES_BEFORE_AUTHORITY.includes(period.caseStage);
 
 /** @param [segment] The period's unreported segment; a corporate tax period and an open one need none. */
 function serializePeriod(period, segment) {
@@ -69,6 +38,7 @@ function serializePeriod(period, segment) {
       filingReference,
       isHistorical,
     },
+    disclosedVat,
     outstandingAmount:
       snapshot &&
       subtractAmounts(
@@ -114,6 +84,16 @@ export async function findLateSegment(scope) {
     : undefined;
 }
 
+/** Returns the corporate tax that the books give now, when it differs from a snapshot that is final. */
+async function findRevisedTax(scope) {
+  const { period } = scope;
+  if (period.taxType !== 'ct' || canConfirmFigures(period)) {
+    return null;
+  }
+  const { amountDue } = (await calculateReturn(scope)).figures;
+  return amountDue === period.snapshot.amountDue ? null : amountDue;
+}
+
 /** The figures are the snapshot of a requested or filed period, and the current ones of an open period. */
 export async function getSummary(scope) {
   const { database, period, periods, currentDate } = scope;
@@ -136,41 +116,12 @@ export async function getSummary(scope) {
       lateSegment && !isNilVatTotals(lateSegment.totals)
         ? getNetVat(lateSegment.totals)
         : null,
-    disclosedVat: lateSegment
-      ? getNetVat(lateSegment.disclosedTotals)
-      : ZERO_AMOUNT,
+    revisedTax: await findRevisedTax(scope),
     inputs: {
       lossesBroughtForward: period.lossesBroughtForward,
       hasEarlierRevenueAboveLimit: period.hasEarlierRevenueAboveLimit,
     },
     payments:
       period.status === 'filed' ? await listPayments(database, period.id) : [],
-  };
-}
-
-/** Sales that are not marked exempt or out of scope count as taxable. */
-export async function getVatThresholdProgress({ pool, clock }, companyId) {
-  const endDate = clock.getCurrentDate();
-  const startDate = addDays(addMonths(endDate, -VAT_RULES.thresholdMonths), 1);
-  const totals = await listAccountTotals(pool, companyId, {
-    startDate,
-    endDate,
-  });
-  const turnover = sumAmounts([
-    negateAmount(
-      sumMovements(
-        totals,
-        row =>
-          row.account !== ACCOUNTS.vat &&
-          TAXABLE_SALE_TREATMENTS.includes(row.treatment),
-      ),
-    ),
-    sumMovements(totals, row => row.treatment === TREATMENTS.reverseCharge),
-  ]);
-  return {
-    startDate,
-    endDate,
-    turnover,
-    requirement: getVatRegistrationRequirement(turnover),
   };
 }

@@ -7,8 +7,13 @@ import {
   sumVatTotals,
 } from '@marsa/domain/vatReturn';
 import { ACCOUNTS, TREATMENTS } from '../ledger/accounts.js';
-import { listAccountTotals, listMonthlyMovements } from '../ledger/balances.js';
+import {
+  EARLIEST_DATE,
+  listAccountTotals,
+  listMonthlyMovements,
+} from '../ledger/balances.js';
 import { listCoverageBySource } from './coverageQueries.js';
+import { canConfirmFigures } from './periods.js';
 
 /**
  * A segment is `{ sourcePeriodId, lineIds, totals }`: the journal lines dated in one period whose
@@ -16,7 +21,7 @@ import { listCoverageBySource } from './coverageQueries.js';
  */
 const ALL_LINE_IDS = '{(,)}';
 
-/** VAT that was charged or claimed before the first period still has to be reported, so the first return takes it. */
+/** VAT that was charged or claimed before a registration date still has to be reported, so the first return after that date takes it. */
 export const PRE_REGISTRATION_TREATMENTS = [
   TREATMENTS.standardSale,
   TREATMENTS.standardPurchase,
@@ -50,23 +55,56 @@ export const filterMovements = (movements, { start, end }) =>
     ({ month }) => month >= getMonthStart(start) && month <= end,
   );
 
+/** Returns the day after the previous period. It is before `period.start` only for the first period of a registration. */
+export function getCoverageStart(periods, period) {
+  const previousPeriod = periods[periods.indexOf(period) - 1];
+  return previousPeriod ? addDays(previousPeriod.end, 1) : EARLIEST_DATE;
+}
+
+/** Returns the date ranges of consecutive periods: one for each time that the company registered. */
+export function listRegistrations(periods) {
+  const registrations = [];
+  for (const period of periods) {
+    const coverageStart = getCoverageStart(periods, period);
+    if (coverageStart < period.start) {
+      registrations.push({ coverageStart, start: period.start });
+    }
+    registrations.at(-1).end = period.end;
+  }
+  return registrations;
+}
+
 async function listVatMovements(database, companyId, periods) {
-  const [{ start }] = periods;
-  const movements = await listMonthlyMovements(database, companyId, {
-    startDate: start,
-    endDate: periods.at(-1).end,
-  });
-  const earlierTotals = await listAccountTotals(database, companyId, {
-    endDate: addDays(start, -1),
-  });
-  return [
-    ...movements,
-    ...earlierTotals
-      .filter(({ treatment }) =>
-        PRE_REGISTRATION_TREATMENTS.includes(treatment),
-      )
-      .map(row => ({ ...row, month: getMonthStart(start) })),
-  ];
+  const movements = [];
+  for (const { coverageStart, start, end } of listRegistrations(periods)) {
+    const earlierTotals = await listAccountTotals(database, companyId, {
+      startDate: coverageStart,
+      endDate: addDays(start, -1),
+    });
+    movements.push(
+      ...(await listMonthlyMovements(database, companyId, {
+        startDate: start,
+        endDate: end,
+      })),
+      ...earlierTotals
+        .filter(({ treatment }) =>
+          PRE_REGISTRATION_TREATMENTS.includes(treatment),
+        )
+        .map(row => ({ ...row, month: getMonthStart(start) })),
+    );
+  }
+  return movements;
+}
+
+/** After a deregistration no later return may be left, and then any late entry needs a disclosure. */
+function isDisclosureRequired(periods, period, lateTotals) {
+  const hasLaterReturn = periods.some(
+    laterPeriod =>
+      laterPeriod.end > period.end && canConfirmFigures(laterPeriod),
+  );
+  return hasLaterReturn
+    ? requiresDisclosure(lateTotals)
+    : !isNilVatTotals(lateTotals);
 }
 
 /**
@@ -98,7 +136,8 @@ export async function listUnreportedSegments(
       movements: periodMovements,
       disclosedTotals: sumVatTotals(coverage?.disclosedTotals ?? []),
       requiresDisclosure:
-        period.status !== 'open' && requiresDisclosure(totals),
+        period.status !== 'open' &&
+        isDisclosureRequired(periods, period, totals),
     };
   });
 }

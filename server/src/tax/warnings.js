@@ -10,19 +10,25 @@ async function listVatWarnings(
 ) {
   const sumTreatment = treatment =>
     sumMovements(movements, row => row.treatment === treatment);
+  // After a deregistration, the final period is expected to have such entries.
+  const registrationWarnings = company.vatRegistered
+    ? [
+        {
+          code: 'unregistered_sales',
+          amount: negateAmount(sumTreatment(TREATMENTS.unregisteredSale)),
+        },
+        {
+          code: 'unrecovered_vat',
+          amount: sumTreatment(TREATMENTS.unrecoveredVat),
+        },
+      ]
+    : [];
   const amountWarnings = [
     {
       code: 'unmarked_sales',
       amount: negateAmount(sumTreatment(TREATMENTS.unmarkedSale)),
     },
-    {
-      code: 'unregistered_sales',
-      amount: negateAmount(sumTreatment(TREATMENTS.unregisteredSale)),
-    },
-    {
-      code: 'unrecovered_vat',
-      amount: sumTreatment(TREATMENTS.unrecoveredVat),
-    },
+    ...registrationWarnings,
   ];
   const count = await countClaimsWithoutReceipt(database, company.id, period);
   return [

@@ -97,6 +97,7 @@ test('sends a reminder that was missed during downtime', async () => {
 
 test('sends no reminder for a filed period', async () => {
   const owner = await server.createOwner();
+  server.setDate('2027-07-01');
   await markFiledElsewhere(owner, (await listTaxPeriods(owner, 'vat'))[1]);
 
   assert.deepEqual(

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { listTaxPeriods } from '../../dev/taxActions.js';
 import { createCustomer, createSentInvoice } from '../support/invoices.js';
 import { createTransaction } from '../support/ledger.js';
+import { createSale, markFiledElsewhere } from '../support/tax.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -97,3 +99,34 @@ for (const [path, expectedLine] of [
     assert.ok((await getCsvLines(owner, path)).includes(expectedLine));
   });
 }
+
+test('exports a filed VAT return from its snapshot', async () => {
+  const owner = await server.createOwner();
+  await createSale(owner, '2027-02-01', 1000);
+  const [period] = await listTaxPeriods(owner, 'vat');
+  await markFiledElsewhere(owner, period);
+  await createSale(owner, '2027-02-02', 200);
+
+  const lines = await getCsvLines(owner, `tax-returns/${period.id}`);
+
+  assert.deepEqual(
+    [lines[5], lines.at(-1)],
+    [
+      '1b,Standard-rated sales,1000.00,50.00',
+      '14,"Payable, or refundable",,50.00',
+    ],
+  );
+});
+
+test('exports the steps of a corporate tax estimate', async () => {
+  const owner = await server.createOwner();
+  await createSale(owner, '2027-02-01', 6000000);
+  const [, period] = await listTaxPeriods(owner, 'ct');
+
+  const lines = await getCsvLines(owner, `tax-returns/${period.id}`);
+
+  assert.deepEqual(lines.slice(-3, -1), [
+    'Taxed at 9%,5625000.00',
+    'Corporate tax,506250.00',
+  ]);
+});

@@ -87,7 +87,11 @@ const CASES = [
   [
     "an unregistered company's purchase from abroad",
     { taxTreatment: 'reverse_charge' },
-    ['other_expense reverse_charge 1050.00'],
+    [
+      'other_expense reverse_charge 1050.00',
+      'vat reverse_charge_output -52.50',
+      'vat reverse_charge_input 52.50',
+    ],
     UNREGISTERED,
   ],
   [

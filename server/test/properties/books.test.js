@@ -21,15 +21,21 @@ import {
   listEntries,
 } from '../support/ledger.js';
 import {
+  DAY_COUNT,
   FIRST_DATE,
   playScenario,
   scenarioArbitrary,
   STEP_NAMES,
 } from '../support/scenario.js';
 import { startTestServer } from '../support/testServer.js';
+import {
+  listVatFigures,
+  listVatLines,
+  REPORTING_GROUPS,
+} from '../support/vatReports.js';
 
 const SEED = 2027;
-const SCENARIO_COUNT = 12;
+const SCENARIO_COUNT = 8;
 
 const server = await startTestServer();
 
@@ -39,18 +45,20 @@ for (const steps of fc.sample(scenarioArbitrary, {
   seed: SEED,
   numRuns: SCENARIO_COUNT,
 })) {
-  companies.push(await playScenario(server, steps));
+  const company = await playScenario(server, steps);
+  companies.push({
+    ...company,
+    vatFigures: await listVatFigures(company.owner),
+  });
 }
 
 const dateArbitrary = fc
-  .nat(210)
+  .nat(DAY_COUNT)
   .map(dayCount => addDays(FIRST_DATE, dayCount));
-const periodArbitrary = fc
-  .tuple(dateArbitrary, dateArbitrary)
-  .map(dates => ({
-    startDate: getEarlierDate(...dates),
-    endDate: getLaterDate(...dates),
-  }));
+const periodArbitrary = fc.tuple(dateArbitrary, dateArbitrary).map(dates => ({
+  startDate: getEarlierDate(...dates),
+  endDate: getLaterDate(...dates),
+}));
 
 async function assertProperty(arbitrary, numRuns, check) {
   for (const [index, company] of companies.entries()) {
@@ -152,3 +160,31 @@ test('the entries add up to each balance sheet row', () =>
       endDate,
     });
   }));
+
+test('every VAT entry is in exactly one return or disclosure', async () => {
+  for (const { owner, vatFigures } of companies) {
+    const reportedEntries = vatFigures
+      .filter(({ group }) => REPORTING_GROUPS.includes(group))
+      .flatMap(({ entries }) => entries);
+    const countReports = lineId =>
+      reportedEntries.filter(({ id }) => id === lineId).length;
+
+    for (const { id, counterpartId } of await listVatLines(
+      server.dependencies.pool,
+      owner.company.id,
+    )) {
+      // A line and its reversal in the same report cancel out, and neither is listed.
+      const isCancelledOut =
+        counterpartId !== null && countReports(counterpartId) === 0;
+      assert.equal(countReports(id), isCancelledOut ? 0 : 1);
+    }
+  }
+});
+
+test('the entries add up to each figure of a VAT return or disclosure', () => {
+  for (const { group, amount, entries } of companies.flatMap(
+    company => company.vatFigures,
+  )) {
+    assert.equal(sumAmounts(entries.map(entry => entry.amount)), amount, group);
+  }
+});

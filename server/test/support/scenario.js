@@ -1,150 +1,44 @@
 import assert from 'node:assert/strict';
-import { addDays } from '@marsa/domain/dates';
-import { negateAmount, scaleAmount } from '@marsa/domain/money';
-import {
-  canCarryVat,
-  listTaxTreatments,
-  TRANSACTION_CATEGORIES,
-} from '@marsa/domain/transactions';
-import { calculateVatInGross } from '@marsa/domain/vat';
+import { addDays, getLaterDate } from '@marsa/domain/dates';
+import { scaleAmount } from '@marsa/domain/money';
+import { TRANSACTION_CATEGORIES } from '@marsa/domain/transactions';
 import fc from 'fast-check';
-import {
-  buildLine,
-  createDraft,
-  getInvoice,
-  issueCreditNote,
-  postPaidEvent,
-  recordPayment,
-  recordRefund,
-  reversePayment,
-  sendInvoice,
-  voidInvoice,
-} from './invoices.js';
-import {
-  deleteTransaction,
-  postTransaction,
-  putTransaction,
-} from './ledger.js';
+import { createParties } from './cases.js';
+import { BOOK_STEPS } from './scenario/bookSteps.js';
+import { FILING_STEPS } from './scenario/filingSteps.js';
 
 export const FIRST_DATE = '2027-01-01';
-const DAYS_PER_STEP = 6;
-const MAX_BACKDATING_DAYS = 20;
+export const DAY_COUNT = 420;
+const STEP_COUNT = 60;
+const DAYS_PER_STEP = DAY_COUNT / STEP_COUNT;
 
-const pickRecord = (records, { index }) => records[index % records.length];
-const takePercent = (amount, { percent }) => scaleAmount(amount, percent, 100);
-
-function buildTransaction({ date, direction, category, amount, index }) {
-  const treatments = [
-    null,
-    null,
-    ...listTaxTreatments({ direction, category }),
-  ];
-  const taxTreatment = pickRecord(treatments, { index });
-  const vatAmount = canCarryVat({ category, taxTreatment })
-    ? calculateVatInGross(amount)
-    : '0.00';
-  return { date, direction, category, amount, vatAmount, taxTreatment };
-}
-
-async function collectBody(records, request) {
-  const response = await request;
-  if (response.ok) {
-    records.push(response.body);
-  }
-  return response;
-}
-
-/** Returns a step that runs `action(state, step, record)` on one record of `state[listName]`, if it has any. */
-const withRecord = (listName, action) => (state, step) => {
-  const record = pickRecord(state[listName], step);
-  return record && action(state, step, record);
-};
-
-const withInvoice = action =>
-  withRecord('invoices', async (state, step, invoice) =>
-    action(state, step, await getInvoice(state.owner, invoice)),
-  );
-
-/** A step returns its response. One that a business rule refuses changes nothing. */
-const STEPS = {
-  async sendInvoice({ owner, invoices }, { date, amount, vatRate }) {
-    const lines = [
-      buildLine({ unitPrice: amount, qty: '1.5' }),
-      buildLine({ unitPrice: '10.10', vatRate }),
-    ];
-    const draft = await createDraft(owner, {
-      issueDate: date,
-      dueDate: addDays(date, 30),
-      lines,
-    });
-    return collectBody(invoices, sendInvoice(owner, draft));
-  },
-  payByBank: withInvoice(({ owner, payments }, step, invoice) =>
-    collectBody(
-      payments,
-      recordPayment(owner, invoice, {
-        date: step.date,
-        amount: takePercent(invoice.balance, step),
-      }),
-    ),
-  ),
-  payByCard: withInvoice(({ server }, step, invoice) =>
-    postPaidEvent(server, invoice, takePercent(invoice.total, step)),
-  ),
-  reversePayment: withRecord('payments', ({ owner }, _step, payment) =>
-    reversePayment(owner, payment),
-  ),
-  issueCreditNote: withInvoice(({ owner }, step, invoice) =>
-    issueCreditNote(owner, invoice, {
-      date: step.date,
-      lineNet: takePercent(invoice.lines[0].lineNet, step),
-    }),
-  ),
-  refund: withInvoice(({ owner }, step, invoice) =>
-    recordRefund(owner, invoice, {
-      date: step.date,
-      amount: takePercent(negateAmount(invoice.balance), step),
-    }),
-  ),
-  voidInvoice: withRecord('invoices', ({ owner }, _step, invoice) =>
-    voidInvoice(owner, invoice, {}),
-  ),
-  addTransaction: ({ owner, transactions }, step) =>
-    collectBody(transactions, postTransaction(owner, buildTransaction(step))),
-  editTransaction: withRecord(
-    'transactions',
-    async ({ owner }, step, transaction) => {
-      const response = await putTransaction(
-        owner,
-        transaction,
-        buildTransaction(step),
-      );
-      if (response.ok) {
-        transaction.version = response.body.version;
-      }
-      return response;
-    },
-  ),
-  deleteTransaction: withRecord(
-    'transactions',
-    ({ owner }, _step, transaction) => deleteTransaction(owner, transaction),
-  ),
-};
+/** A step returns its response, or undefined when it has no record to act on. A business rule may refuse it. */
+const STEPS = { ...BOOK_STEPS, ...FILING_STEPS };
 
 export const STEP_NAMES = Object.keys(STEPS);
 
+const FREQUENT_STEP_NAMES = [
+  'sendInvoice',
+  'sendInvoice',
+  'addTransaction',
+  'addTransaction',
+  'addTransaction',
+  'issueCreditNote',
+  'payByBank',
+  'refund',
+  'requestFiling',
+];
+
 const stepArbitrary = fc.record({
-  name: fc.constantFrom(
-    ...STEP_NAMES,
-    'sendInvoice',
-    'addTransaction',
-    'payByBank',
-    'refund',
-  ),
+  name: fc.constantFrom(...STEP_NAMES, ...FREQUENT_STEP_NAMES),
   index: fc.nat(11),
-  backdatingDays: fc.nat(MAX_BACKDATING_DAYS),
+  // The longer range reaches filed quarters, and the larger amounts need a disclosure there.
+  backdatingDays: fc.oneof(fc.nat(20), fc.nat(180)),
   amount: fc
-    .integer({ min: 100, max: 5000000 })
+    .oneof(
+      fc.integer({ min: 100, max: 5000000 }),
+      fc.integer({ min: 20000000, max: 60000000 }),
+    )
     .map(fils => scaleAmount(fils, 1, 100)),
   percent: fc.constantFrom(33, 50, 100),
   vatRate: fc.constantFrom('5', '0', 'exempt'),
@@ -152,9 +46,9 @@ const stepArbitrary = fc.record({
   category: fc.constantFrom(...TRANSACTION_CATEGORIES),
 });
 
-export const scenarioArbitrary = fc.array(stepArbitrary, {
-  minLength: 20,
-  maxLength: 30,
+export const scenarioArbitrary = fc.array(fc.noBias(stepArbitrary), {
+  minLength: STEP_COUNT,
+  maxLength: STEP_COUNT,
 });
 
 /**
@@ -162,21 +56,26 @@ export const scenarioArbitrary = fc.array(stepArbitrary, {
  * Returns its `owner`, its `invoices`, the `lastDate`, and the names of the steps that the API accepted.
  */
 export async function playScenario(server, steps) {
+  let currentDate = FIRST_DATE;
+  server.setDate(currentDate);
   const state = {
     server,
-    owner: await server.createOwner(),
+    ...(await createParties(server)),
     invoices: [],
     payments: [],
     transactions: [],
   };
   const appliedStepNames = new Set();
-  let currentDate = addDays(FIRST_DATE, MAX_BACKDATING_DAYS);
   for (const step of steps) {
     currentDate = addDays(currentDate, DAYS_PER_STEP);
     server.setDate(currentDate);
     const response = await STEPS[step.name](state, {
       ...step,
-      date: addDays(currentDate, -step.backdatingDays),
+      currentDate,
+      date: getLaterDate(
+        FIRST_DATE,
+        addDays(currentDate, -step.backdatingDays),
+      ),
     });
     assert.ok(!response || response.status < 500, response?.text);
     if (response?.ok) {

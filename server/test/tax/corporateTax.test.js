@@ -8,7 +8,11 @@ import {
 } from '../../dev/taxActions.js';
 import { getUnpaidCorporateTax } from '../../src/tax/corporateTax.js';
 import { createTransaction } from '../support/ledger.js';
-import { markFiledElsewhere, postTaxPayment } from '../support/tax.js';
+import {
+  listTaxEntries,
+  markFiledElsewhere,
+  postTaxPayment,
+} from '../support/tax.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -125,4 +129,67 @@ test('creates each period once for concurrent first reads', async () => {
   ]);
 
   assert.deepEqual(first, second);
+});
+
+test("keeps the owner's inputs when the year end moves", async () => {
+  const owner = await server.createOwner();
+  const [period] = await listTaxPeriods(owner, 'ct');
+  await readBody(
+    owner.put(`/tax-periods/${period.id}/inputs`, {
+      lossesBroughtForward: '25000',
+      hasEarlierRevenueAboveLimit: true,
+    }),
+  );
+
+  await readBody(owner.patch('', { financialYearEnd: '2000-03-31' }));
+
+  const { lossesBroughtForward, reliefStatus } = await getEstimate(owner, 0);
+  assert.deepEqual(
+    [lossesBroughtForward, reliefStatus],
+    ['25000.00', 'earlier_revenue_above_limit'],
+  );
+});
+
+test('continues from the filed year when the year end moves', async () => {
+  const owner = await server.createOwner();
+  await markFiledElsewhere(owner, (await listTaxPeriods(owner, 'ct'))[0]);
+
+  await readBody(owner.patch('', { financialYearEnd: '2000-03-31' }));
+
+  assert.deepEqual(
+    (await listTaxPeriods(owner, 'ct')).map(({ start, end }) => [start, end]),
+    [
+      ['2026-01-01', '2026-12-31'],
+      ['2027-01-01', '2028-03-31'],
+    ],
+  );
+});
+
+/** The year is filed with revenue of 6,000,000, and then gets 100,000 more. */
+async function createChangedYear() {
+  const owner = await server.createOwner();
+  await createRevenue(owner, '2026-05-01', '6000000');
+  const [period] = await listTaxPeriods(owner, 'ct');
+  await markFiledElsewhere(owner, period);
+  await createRevenue(owner, '2026-06-01', '100000');
+  return { owner, period };
+}
+
+test("lists only the entries of a filed year's snapshot", async () => {
+  const { owner, period } = await createChangedYear();
+
+  const entries = await listTaxEntries(owner, period, 'revenue');
+
+  assert.deepEqual(
+    entries.map(entry => entry.amount),
+    ['6000000.00'],
+  );
+});
+
+test('reports the tax that changed books give for a filed year', async () => {
+  const { owner, period } = await createChangedYear();
+
+  const { amountDue, revisedTax } = await getTaxSummary(owner, period);
+
+  assert.deepEqual([amountDue, revisedTax], ['506250.00', '515250.00']);
 });

@@ -118,3 +118,14 @@ test('keeps a period with a payment filed', async () => {
     'tax_period_has_payments',
   );
 });
+
+test('refuses to mark a period that has not ended as filed elsewhere', async () => {
+  const owner = await server.createOwner();
+  const [, currentQuarter] = await listTaxPeriods(owner, 'vat');
+
+  const response = await owner.put(
+    `/tax-periods/${currentQuarter.id}/filed-elsewhere`,
+  );
+
+  assert.equal(response.body.code, 'tax_period_not_ended');
+});

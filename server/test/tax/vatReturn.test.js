@@ -158,9 +158,10 @@ test('warns of entries that were posted before a backdated registration', async 
     owner.patch('', { vatRegistered: true, vatRegistrationDate: '2027-01-01' }),
   );
 
-  assert.deepEqual((await getSecondQuarter(owner)).warnings.slice(0, 2), [
+  assert.deepEqual((await getSecondQuarter(owner)).warnings, [
     { code: 'unregistered_sales', amount: '100.00' },
     { code: 'unrecovered_vat', amount: '105.00' },
+    { code: 'incomplete_books' },
   ]);
 });
 
@@ -190,4 +191,21 @@ test('counts 12 months of taxable sales and reverse-charge purchases toward the 
   const { turnover, requirement } = await readBody(owner.get('/vat-threshold'));
 
   assert.deepEqual([turnover, requirement], ['375001.00', 'mandatory']);
+});
+
+test('lists the entries of the turnover as positive amounts', async () => {
+  const owner = await server.createOwner({ vatRegistered: false });
+  await createSentInvoice(owner, { vatRate: 'none' });
+  await createTransaction(owner, {
+    amount: '30',
+    taxTreatment: 'reverse_charge',
+  });
+  await createTransaction(owner);
+
+  const { items } = await readBody(owner.get('/vat-threshold/entries'));
+
+  assert.deepEqual(
+    items.map(entry => entry.amount),
+    ['100.00', '30.00'],
+  );
 });

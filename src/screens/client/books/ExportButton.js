@@ -11,16 +11,19 @@ import { getErrorText } from '../../../utils/errorText';
 import { showErrorToast } from '../../../utils/toast';
 
 /** Downloads the CSV export `name` for `query` and opens the share sheet. */
-export default function ExportButton({ name, query = {} }) {
+export default function ExportButton({
+  name,
+  query = {},
+  fileNameParts = [name, query.startDate, query.endDate, query.asOfDate],
+}) {
   const { t } = useTranslation();
   const companyId = useCompanyId();
   const shareFile = useShareFile();
-  const nameParts = [name, query.startDate, query.endDate, query.asOfDate];
   const sharing = useAction(
     () =>
       shareFile({
         path: getExportPath(companyId, name, query),
-        fileName: `${nameParts.filter(Boolean).join('_')}.csv`,
+        fileName: `${fileNameParts.filter(Boolean).join('_')}.csv`,
         mime: 'text/csv',
       }),
     { onError: error => showErrorToast(getErrorText(t, error)) },

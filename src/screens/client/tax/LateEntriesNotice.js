@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
+import { useCompany } from '../../../hooks/useCompanies';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsOwner } from '../../../hooks/useSession';
 import { useSheet } from '../../../hooks/useSheet';
@@ -55,9 +56,22 @@ export default function LateEntriesNotice({ summary }) {
   const { formatMoney } = useFormat();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const { id, updatedFigures, unreportedVat, requiresDisclosure } = summary;
+  const { vatRegistered } = useCompany();
+  const { id, updatedFigures, revisedTax, unreportedVat, requiresDisclosure } =
+    summary;
+  const disclosureKey = vatRegistered
+    ? 'tax.disclosure.required'
+    : 'tax.disclosure.noLaterReturn';
   if (updatedFigures) {
     return <Notice tone="primary" message={t('tax.booksChanged')} />;
+  }
+  if (revisedTax) {
+    return (
+      <Notice
+        tone="primary"
+        message={t('tax.taxRevised', { amount: formatMoney(revisedTax) })}
+      />
+    );
   }
   if (unreportedVat === null) {
     return null;
@@ -67,9 +81,7 @@ export default function LateEntriesNotice({ summary }) {
       <Notice
         tone={requiresDisclosure ? 'danger' : 'info'}
         message={t(
-          requiresDisclosure
-            ? 'tax.disclosure.required'
-            : 'tax.movesToNextReturn',
+          requiresDisclosure ? disclosureKey : 'tax.movesToNextReturn',
           { amount: formatMoney(unreportedVat) },
         )}
         action={{

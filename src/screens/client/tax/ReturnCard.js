@@ -1,4 +1,4 @@
-import { isZeroAmount, negateAmount } from '@marsa/domain/money';
+import { isZeroAmount, negateAmount, sumAmounts } from '@marsa/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -54,14 +54,15 @@ export default function ReturnCard({ summary }) {
         label: t('tax.due', { date: formatShortDate(summary.dueDate) }),
       }
     : statusBadge;
+  const amountDue = sumAmounts([summary.amountDue, summary.disclosedVat]);
   const label =
     summary.status === 'filed' && isZeroAmount(summary.outstandingAmount)
       ? t('tax.amountLabels.settled')
-      : getAmountLabel(summary);
+      : getAmountLabel({ ...summary, amountDue });
   return (
     <SummaryCard
       label={`${label} · ${formatRange(summary)}`}
-      amount={getUnsignedAmount(summary.amountDue)}
+      amount={getUnsignedAmount(amountDue)}
       badge={<Badge tone={badge.tone} label={badge.label} />}
     >
       <View style={styles.rows}>

@@ -1,18 +1,19 @@
+import { CORPORATE_TAX_RULES } from '@marsa/domain/taxRates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import SummaryCard from '../../../components/SummaryCard';
 import Tabs from '../../../components/Tabs';
 import { useTaxEntries, useTaxSummary } from '../../../hooks/useTax';
 import EntryList from '../books/entries/EntryList';
+import EntriesHeader from './EntriesHeader';
 import { usePeriodText } from './usePeriodText';
 import { getBoxGroups, getBoxTitle } from './vatBoxGroups';
 
 function BoxEntries({ taxPeriodId, boxNumber, summary, subtitle }) {
   const { t } = useTranslation();
-  const [column, setColumn] = useState('net');
   const groups = getBoxGroups(boxNumber);
+  const [column, setColumn] = useState(groups.vat ? 'vat' : 'net');
   const list = useTaxEntries({ taxPeriodId, group: groups[column] });
   const columnOptions = Object.keys(groups).map(value => ({
     value,
@@ -43,14 +44,40 @@ function BoxEntries({ taxPeriodId, boxNumber, summary, subtitle }) {
   );
 }
 
-function GroupEntries({ taxPeriodId, group, subtitle }) {
+function getGroupAmount(
+  { corporateTax, warnings, lateVat, unreportedVat, disclosedVat },
+  group,
+) {
+  const amountsByGroup = {
+    ...Object.fromEntries(warnings.map(({ code, amount }) => [code, amount])),
+    late_entries: lateVat,
+    unreported: unreportedVat,
+    disclosed: disclosedVat,
+    revenue: corporateTax?.revenue,
+    costs: corporateTax?.costs,
+    entertainment: corporateTax?.entertainmentAddBack,
+    fines_and_donations: corporateTax?.finesAddBack,
+  };
+  return amountsByGroup[group];
+}
+
+function GroupEntries({ taxPeriodId, group, summary, subtitle }) {
   const { t } = useTranslation();
   const list = useTaxEntries({ taxPeriodId, group });
   return (
     <Screen title={t(`tax.groups.${group}.title`)} subtitle={subtitle}>
       <EntryList
         list={list}
-        header={<Notice message={t(`tax.groups.${group}.help`)} />}
+        header={
+          <EntriesHeader
+            label={t(
+              [`tax.groups.${group}.total`, 'tax.entriesTotal'],
+              CORPORATE_TAX_RULES,
+            )}
+            amount={summary && getGroupAmount(summary, group)}
+            helpText={t(`tax.groups.${group}.help`)}
+          />
+        }
       />
     </Screen>
   );

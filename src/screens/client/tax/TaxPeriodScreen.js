@@ -11,6 +11,7 @@ import FiledElsewhereButton from './FiledElsewhereButton';
 import FilingRecord from './FilingRecord';
 import LateEntriesNotice from './LateEntriesNotice';
 import ReturnCard from './ReturnCard';
+import ReturnExportButton from './ReturnExportButton';
 import VatBoxes from './VatBoxes';
 import WarningsSection from './WarningsSection';
 
@@ -23,6 +24,7 @@ export default function TaxPeriodScreen({ route }) {
   const headerProps = query.data && {
     title: t(`services.types.${query.data.taxType}_return.title`),
     subtitle: `${formatDate(query.data.start)} – ${formatDate(query.data.end)}`,
+    trailing: <ReturnExportButton period={query.data} />,
   };
   return (
     <Screen title={t('tax.period')} {...headerProps}>

@@ -1,14 +1,17 @@
 import { getMaxAmount, getMinAmount, scaleAmount } from '@marsa/domain/money';
 import { VAT_RULES } from '@marsa/domain/taxRates';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
 import LargeAmount from '../../../components/LargeAmount';
 import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
 import Skeleton from '../../../components/Skeleton';
+import Touchable from '../../../components/Touchable';
 import { useFormat } from '../../../hooks/useFormat';
 import { useVatThreshold } from '../../../hooks/useTax';
 import { colors } from '../../../styles/colors';
@@ -48,6 +51,7 @@ function ThresholdBar({ label, threshold, turnover }) {
 
 export default function VatThresholdCard() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useVatThreshold();
   const { openCase, openRegistration } = useRegistration('vat');
   return (
@@ -58,12 +62,19 @@ export default function VatThresholdCard() {
     >
       {({ turnover, requirement }) => (
         <Card>
-          <View>
-            <AppText variant="caption" secondary>
-              {t('tax.threshold.turnover')}
-            </AppText>
-            <LargeAmount amount={turnover} />
-          </View>
+          <Touchable
+            role="button"
+            style={styles.turnover}
+            onPress={() => navigation.push('TurnoverEntries')}
+          >
+            <View style={layout.fill}>
+              <AppText variant="caption" secondary>
+                {t('tax.threshold.turnover')}
+              </AppText>
+              <LargeAmount amount={turnover} />
+            </View>
+            <Icon name="chevron-right" size={20} color={colors.textSecondary} />
+          </Touchable>
           <ThresholdBar
             label={t('tax.threshold.voluntaryAbove')}
             threshold={VAT_RULES.voluntaryThreshold}
@@ -94,6 +105,7 @@ export default function VatThresholdCard() {
 }
 
 const styles = StyleSheet.create({
+  turnover: { flexDirection: 'row', alignItems: 'center' },
   threshold: { gap: spacing.xs },
   track: {
     height: 6,

@@ -17,10 +17,10 @@ const STATUS_TONES = {
   open: 'neutral',
 };
 
-/** A return that was filed elsewhere may also have been paid elsewhere, so it never counts as unsettled. */
+/** A return that was filed elsewhere may also have been paid elsewhere, so only a disclosure makes it unsettled. */
 export const isUnsettled = period =>
   period.status === 'filed' &&
-  period.caseId !== null &&
+  (period.caseId !== null || !isZeroAmount(period.disclosedVat)) &&
   !isZeroAmount(period.outstandingAmount);
 
 function getStatusName(period) {

@@ -37,7 +37,7 @@ export function useTransactionForm(transaction) {
 
   const form = useForm({
     schema: transactionSchema,
-    context: { company: useCompany() },
+    context: { company: useCompany(), savedTransaction: transaction },
     initialValues: {
       ...transaction,
       vatAmount: isPositiveAmount(vatAmount) ? vatAmount : '',

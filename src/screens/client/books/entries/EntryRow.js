@@ -18,6 +18,8 @@ export default function EntryRow({ entry }) {
     formatShortDate(entry.date),
     entry.isReversal && t('books.reversal'),
     entry.account === 'vat' && t('common.vat'),
+    entry.netAmount &&
+      t('tax.netAmount', { amount: formatAmount(entry.netAmount) }),
     entry.counterparty,
   ];
 

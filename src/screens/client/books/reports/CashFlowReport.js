@@ -20,6 +20,19 @@ export default function CashFlowReport({ period, periodButton }) {
   const query = useCashFlow(period);
   const previousPeriod = getPreviousPeriod(period);
   const previousReport = useCashFlow(previousPeriod).data;
+
+  function openRow({ name, entries, transactions }) {
+    if (entries) {
+      navigation.navigate('AccountEntries', entries);
+    } else {
+      navigation.navigate('CashFlowEntries', {
+        rowName: name,
+        period,
+        filter: transactions,
+      });
+    }
+  }
+
   return (
     <ReportView query={query} periodButton={periodButton}>
       {report => (
@@ -43,13 +56,7 @@ export default function CashFlowReport({ period, periodButton }) {
             table={buildCashFlowTable(report)}
             previousTable={previousReport && buildCashFlowTable(previousReport)}
             previousText={getPeriodText(previousPeriod)}
-            onOpenRow={row =>
-              navigation.navigate('CashFlowEntries', {
-                rowName: row.name,
-                period,
-                filter: row.transactions,
-              })
-            }
+            onOpenRow={openRow}
           />
           {report.months.length > 1 && (
             <CashFlowMonths months={report.months} period={period} />
