@@ -1,10 +1,6 @@
 import { addDays } from '@marsa/domain/dates';
 import { negateAmount, scaleAmount } from '@marsa/domain/money';
-import {
-  canCarryVat,
-  listTaxTreatments,
-  TRANSACTION_CATEGORIES,
-} from '@marsa/domain/transactions';
+import { canCarryVat, listTaxTreatments } from '@marsa/domain/transactions';
 import { calculateVatInGross } from '@marsa/domain/vat';
 import {
   buildLine,
