@@ -13,6 +13,9 @@ Object.assign(document.documentElement, {
   lang: direction === 'rtl' ? 'ar' : 'en',
 });
 
+// Opens any route from the console or a test: navigationRef.navigate('Deadlines').
+window.navigationRef = browserPlatform.navigationRef;
+
 createRoot(document.getElementById('root')).render(
   <View dir={direction} style={layout.fill}>
     <App platform={browserPlatform} />

@@ -1,3 +1,4 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
 import BrowserDatePicker from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import BrowserPdfView from './BrowserPdfView';
@@ -23,6 +24,7 @@ function subscribeToConnectivity(listener) {
 export const browserPlatform = {
   apiUrl: `${location.origin}/api`,
   deviceLanguage: navigator.language.startsWith('ar') ? 'ar' : 'en',
+  navigationRef: createNavigationContainerRef(),
   tokenStore: {
     getToken: async () => localStorage.getItem(TOKEN_KEY),
     setToken: async token => localStorage.setItem(TOKEN_KEY, token),

@@ -8,9 +8,8 @@ import {
 } from '../../server/test/support/files.js';
 import { createTransaction } from '../../server/test/support/ledger.js';
 import { test } from '../support/screenshotFixtures.mjs';
+import { waitUntilDrawn } from '../support/waitUntilDrawn.mjs';
 
-// Chromium's PDF viewer gives no signal when it has drawn a page.
-const FILE_RENDER_MS = 2000;
 const ICON_FILE = await readFile(
   new URL(
     '../../ios/Marsa/Images.xcassets/AppIcon.appiconset/AppIcon.png',
@@ -60,7 +59,9 @@ for (const [name, fileName, buffer] of [
     await phone.pressText('Office rent');
     await phone.pressText(fileName);
     await phone.getControl(t('files.share')).waitFor();
-    await phone.page.waitForTimeout(FILE_RENDER_MS);
+    await (name === 'damaged'
+      ? phone.getText(t('files.previewFailedTitle')).waitFor()
+      : waitUntilDrawn(phone.page));
     await capture(`file-preview-${name}`);
   });
 }

@@ -27,9 +27,11 @@ export class Phone {
     return this.page.getByRole(role, { name, exact: true }).last();
   }
 
+  /** Also matches Latin text that the Arabic interface has wrapped in bidi isolates. */
   getText(text) {
     return this.page
       .getByText(text, { exact: true })
+      .or(this.page.getByText(`\u2066${text}\u2069`, { exact: true }))
       .filter({ visible: true })
       .last();
   }
@@ -95,6 +97,15 @@ export class Phone {
         Object.values(localStorage).some(value => value.includes(expectedText)),
       text,
     );
+  }
+
+  /** Shows `routes`, each `{ name, params? }`, as the whole stack. */
+  async showRoutes(routes) {
+    await this.page.waitForFunction(() => window.navigationRef?.isReady());
+    await this.page.evaluate(state => window.navigationRef.resetRoot(state), {
+      index: routes.length - 1,
+      routes,
+    });
   }
 
   restart() {

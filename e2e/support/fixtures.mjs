@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { createBackend } from './backend.mjs';
 import { Phone } from './Phone.mjs';
+import { createTranslator } from './translator.mjs';
 
 export { expect };
 
@@ -28,6 +29,11 @@ export const test = base.extend({
     });
     await Promise.all(contexts.map(context => context.close()));
     expect(pageErrors).toEqual([]);
+  },
+
+  /** The app's strings in the project's language, so that one scenario drives both languages. */
+  async t({ locale }, use) {
+    await use(await createTranslator(locale.slice(0, 2)));
   },
 
   async phone({ createPhone }, use) {

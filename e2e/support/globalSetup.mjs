@@ -1,43 +1,20 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import getPort from 'get-port';
 import { build, preview } from 'vite';
-import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '../../server/dev/database.js';
+import { dropDatabase } from '../../server/dev/database.js';
+import { startApi, stopApi } from './apiProcess.mjs';
+import { copySeed } from './seedCache.mjs';
 
 const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
 
-/** Resolves once the dev entry point has seeded its database and prints its address. */
-function startApi(env) {
-  const apiProcess = spawn(
-    process.execPath,
-    [resolvePath('../../server/dev/main.js')],
-    { env: { ...process.env, ...env }, stdio: ['ignore', 'pipe', 'inherit'] },
-  );
-  return new Promise((resolve, reject) => {
-    apiProcess.on('exit', exitCode =>
-      reject(new Error(`The API exited with code ${exitCode}`)),
-    );
-    apiProcess.stdout.setEncoding('utf8').on('data', output => {
-      if (output.includes('Marsa API')) {
-        resolve(apiProcess);
-      } else if (output.includes('"level":50')) {
-        console.error(output);
-      }
-    });
-  });
-}
-
-/** Starts the real server on a new database, and a built preview, both on free ports. */
+/** Starts the real server on a copy of the seed, and a built preview, both on free ports. */
 export default async function globalSetup() {
   const temporaryDirectory = await mkdtemp(join(tmpdir(), 'marsa-e2e-'));
-  const databaseUrl = await createTemporaryDatabase();
+  const fileDirectory = join(temporaryDirectory, 'files');
+  const databaseUrl = await copySeed(fileDirectory);
   const apiPort = await getPort();
   process.env.API_URL = `http://localhost:${apiPort}`;
   process.env.E2E_DATABASE_URL = databaseUrl;
@@ -51,7 +28,7 @@ export default async function globalSetup() {
     startApi({
       PORT: apiPort,
       DATABASE_URL: databaseUrl,
-      FILE_DIRECTORY: join(temporaryDirectory, 'files'),
+      FILE_DIRECTORY: fileDirectory,
     }),
     build(viteOptions),
   ]);
@@ -63,8 +40,7 @@ export default async function globalSetup() {
 
   return async () => {
     await previewServer.close();
-    apiProcess.kill();
-    await once(apiProcess, 'exit');
+    await stopApi(apiProcess);
     await dropDatabase(databaseUrl);
     await rm(temporaryDirectory, { recursive: true });
   };

@@ -9,7 +9,7 @@ export const DEV_DATABASE_URL =
 export const getDatabaseName = databaseUrl =>
   decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
-function replaceDatabaseName(databaseUrl, databaseName) {
+export function replaceDatabaseName(databaseUrl, databaseName) {
   return Object.assign(new URL(databaseUrl), { pathname: databaseName }).href;
 }
 
@@ -25,7 +25,10 @@ export async function runOnMaintenanceDatabase(databaseUrl, callback) {
   }
 }
 
-export function createDatabaseIfMissing(databaseUrl) {
+export function createDatabaseIfMissing(
+  databaseUrl,
+  templateName = 'template1',
+) {
   const databaseName = getDatabaseName(databaseUrl);
   return runOnMaintenanceDatabase(databaseUrl, async pool => {
     const { rowCount } = await pool.query(
@@ -33,25 +36,27 @@ export function createDatabaseIfMissing(databaseUrl) {
       [databaseName],
     );
     if (rowCount === 0) {
-      await pool.query(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`);
+      await pool.query(
+        `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} TEMPLATE ${pg.escapeIdentifier(templateName)}`,
+      );
     }
   });
 }
 
-/** Creates an empty database on the server that DATABASE_URL names, and returns its address. */
-export async function createTemporaryDatabase() {
+/** Creates a database, empty or a copy of `templateName`, on the server that DATABASE_URL names, and returns its address. */
+export async function createTemporaryDatabase(templateName) {
   const databaseUrl = replaceDatabaseName(
     DEV_DATABASE_URL,
     `marsa_test_${randomUUID().replaceAll('-', '')}`,
   );
-  await createDatabaseIfMissing(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl, templateName);
   return databaseUrl;
 }
 
 export function dropDatabase(databaseUrl) {
   return runOnMaintenanceDatabase(databaseUrl, pool =>
     pool.query(
-      `DROP DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+      `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
     ),
   );
 }

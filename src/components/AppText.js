@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { colors } from '../styles/colors';
 import { getTextStyle } from '../styles/typography';
+import { hasArabicLetters, isolateLatinText } from '../utils/bidi';
 
 const MAX_FONT_SCALE = 1.6;
 
@@ -12,18 +13,25 @@ export default function AppText({
   secondary,
   color = secondary ? colors.textSecondary : colors.text,
   style,
+  children,
   ...props
 }) {
   const { i18n } = useTranslation();
+  const isString = typeof children === 'string';
+  // Lato has no Arabic letters.
+  const fontLanguage =
+    isString && hasArabicLetters(children) ? 'ar' : i18n.language;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        getTextStyle(i18n.language, variant, weight),
+        getTextStyle(fontLanguage, variant, weight),
         { color, writingDirection: i18n.dir() },
         style,
       ]}
-    />
+    >
+      {isString && i18n.dir() === 'rtl' ? isolateLatinText(children) : children}
+    </Text>
   );
 }

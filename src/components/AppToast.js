@@ -39,13 +39,15 @@ const TOAST_CONFIG = {
     ) : null,
 };
 
-export default function AppToast() {
+/** `isAboveSheet` puts it at the top, where it covers none of a sheet's fields. */
+export default function AppToast({ isAboveSheet }) {
+  const insets = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_CLEARANCE}
-      visibilityTime={3000}
+      position={isAboveSheet ? 'top' : 'bottom'}
+      topOffset={insets.top + spacing.lg}
+      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
     />
   );
 }

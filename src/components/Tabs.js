@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../styles/colors';
-import { spacing } from '../styles/spacing';
+import { sizes, spacing } from '../styles/spacing';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xs },
   tab: {
     minHeight: 46,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderBottomWidth: 3,

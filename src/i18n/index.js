@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, without which Arabic plurals are silently wrong.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
+import { isolateLatinText } from '../utils/bidi';
 import { STRING_BUNDLES } from './bundles';
 
 export async function createI18n(language) {
@@ -9,7 +10,9 @@ export async function createI18n(language) {
     lng: language,
     fallbackLng: 'en',
     resources: {},
-    interpolation: { escapeValue: false },
+    interpolation: {
+      escape: value => (i18n.dir() === 'rtl' ? isolateLatinText(value) : value),
+    },
   });
   for (const bundle of STRING_BUNDLES) {
     for (const [bundleLanguage, strings] of Object.entries(bundle)) {

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../platform/PlatformContext';
 import { colors } from '../styles/colors';
 
 const Stack = createNativeStackNavigator();
@@ -17,8 +18,10 @@ const THEME = {
 /** A stack of `screens`, components by route name. Screens draw their own header. */
 export default function AppStack({ screens, initialRouteName, onStateChange }) {
   const { i18n } = useTranslation();
+  const { navigationRef } = usePlatform();
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={THEME}
       direction={i18n.dir()}
       onStateChange={onStateChange}

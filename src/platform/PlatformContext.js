@@ -23,6 +23,7 @@ import { createContext, useContext } from 'react';
  * @property {string} apiUrl
  * @property {'en' | 'ar'} deviceLanguage
  * @property {object} [safeAreaMetrics]
+ * @property {object} [navigationRef] Receives the navigator, for an entry point that opens routes itself.
  * @property {{ getToken(): Promise<string | null>, setToken(token: string): Promise<void>, clearToken(): Promise<void> }} tokenStore
  * @property {{ getItem(key: string): Promise<string | null>, setItem(key: string, value: string): Promise<void>,
  *   removeItem(key: string): Promise<void>, getAllKeys(): Promise<string[]> }} storage Not encrypted.

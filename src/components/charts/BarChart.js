@@ -9,7 +9,8 @@ import AppText from '../AppText';
 import { formatTick, listTicks } from './ticks';
 
 const PLOT_HEIGHT = 132;
-const AXIS_WIDTH = 46;
+// Arabic spells out the unit of a tick.
+const AXIS_WIDTHS = { en: 46, ar: 64 };
 const MAX_BAR_WIDTH = 36;
 const BAR_GAP = 2;
 const MIN_LABEL_WIDTH = 42;
@@ -19,7 +20,8 @@ const MIN_LABEL_WIDTH = 42;
  * string per series. Amounts become floats only to be drawn.
  */
 export default function BarChart({ label, series, groups }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const axisWidth = AXIS_WIDTHS[i18n.language];
   const isRtl = useIsRtl();
   const [plotWidth, setPlotWidth] = useState(0);
   const ticks = listTicks(groups.flatMap(group => group.amounts.map(Number)));
@@ -56,7 +58,7 @@ export default function BarChart({ label, series, groups }) {
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
       <View
-        style={styles.plot}
+        style={[styles.plot, { marginStart: axisWidth }]}
         onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
       >
         <Svg width={plotWidth} height={PLOT_HEIGHT}>
@@ -82,7 +84,7 @@ export default function BarChart({ label, series, groups }) {
             variant="small"
             secondary
             maxFontSizeMultiplier={1}
-            style={[styles.tick, { top: getY(tick) - 9 }]}
+            style={[styles.tick, { top: getY(tick) - 9, start: -axisWidth }]}
           >
             {formatTick(t, tick)}
           </AppText>
@@ -125,8 +127,8 @@ export default function BarChart({ label, series, groups }) {
 
 const styles = StyleSheet.create({
   chart: { paddingTop: spacing.sm },
-  plot: { height: PLOT_HEIGHT + 26, marginStart: AXIS_WIDTH },
-  tick: { position: 'absolute', start: -AXIS_WIDTH },
+  plot: { height: PLOT_HEIGHT + 26 },
+  tick: { position: 'absolute' },
   groupLabel: {
     position: 'absolute',
     top: PLOT_HEIGHT + spacing.xs,

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 import AppText from '../AppText';
@@ -63,6 +64,9 @@ function LoadedStepForm({
     setStepIndex(index);
   }
 
+  const openPreviousStep = () => openStep(stepIndex - 1);
+  useHardwareBack(stepIndex > 0, openPreviousStep);
+
   function openNextStep() {
     const { fieldErrors = {} } = parseInput(schema, form.values);
     const hasErrors = candidate =>
@@ -90,7 +94,7 @@ function LoadedStepForm({
           <Button
             variant="secondary"
             label={t('common.previous')}
-            onPress={() => openStep(stepIndex - 1)}
+            onPress={openPreviousStep}
           />
         )}
         <Button

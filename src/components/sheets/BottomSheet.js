@@ -12,7 +12,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { radius, spacing } from '../../styles/spacing';
+import { restoreToast } from '../../utils/toast';
 import AppText from '../AppText';
+import AppToast from '../AppToast';
 import IconButton from '../IconButton';
 
 const SLIDE_DISTANCE = 80;
@@ -39,6 +41,8 @@ function OpenSheet({
     animation.start();
     return animation.stop;
   }, [translateY]);
+
+  useEffect(() => restoreToast, []);
 
   return (
     <Modal
@@ -86,6 +90,7 @@ function OpenSheet({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
+      <AppToast isAboveSheet />
     </Modal>
   );
 }

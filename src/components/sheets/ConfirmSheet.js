@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { layout } from '../../styles/layout';
 import Button from '../Button';
@@ -44,13 +44,15 @@ function OpenConfirmSheet({
   );
   return (
     <BottomSheet isOpen label={title} footer={footer} onClose={onClose}>
-      <EmptyState
-        isCompact
-        icon={icon}
-        tone={isDestructive ? 'danger' : 'primary'}
-        title={title}
-        message={message}
-      />
+      <ScrollView alwaysBounceVertical={false}>
+        <EmptyState
+          isCompact
+          icon={icon}
+          tone={isDestructive ? 'danger' : 'primary'}
+          title={title}
+          message={message}
+        />
+      </ScrollView>
     </BottomSheet>
   );
 }
