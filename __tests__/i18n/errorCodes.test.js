@@ -56,6 +56,11 @@ function listErrorCodes(source) {
           expressions.push(node.value);
         }
       },
+      VariableDeclarator({ node }) {
+        if (node.id.name?.includes('CODES_BY_')) {
+          expressions.push(node.init);
+        }
+      },
       ReturnStatement(path) {
         if (path.getFunctionParent().node.id?.name.endsWith('ErrorCode')) {
           expressions.push(path.node.argument);
@@ -82,7 +87,7 @@ test('the scan finds codes of routes, schemas and rule functions', () => {
       'not_found',
       'invalid_iban',
       'too_many_decimals',
-      'void_invoice_paid',
+      'invoice_not_voidable',
     ]),
   );
 });

@@ -5,12 +5,10 @@ import { useSelector } from 'react-redux';
 import { colors } from '../styles/colors';
 import { layout } from '../styles/layout';
 import { sizes, spacing } from '../styles/spacing';
+import { countRecords } from '../sync/entries';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
-
-const countRecords = entries =>
-  new Set(entries.map(({ record }) => record.id)).size;
 
 function describeSyncState(t, { isOnline, isPaused, entries }) {
   const count = countRecords(entries);

@@ -176,3 +176,7 @@ export function getPendingRecord(entry) {
     syncState: entry.error ? 'refused' : 'pending',
   };
 }
+
+/** Several entries of one record are one change to the user. */
+export const countRecords = entries =>
+  new Set(entries.map(({ record }) => record.id)).size;

@@ -1,4 +1,4 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import { sizes } from '../../styles/spacing';
@@ -9,15 +9,16 @@ import { useField } from './FormContext';
 export default function SwitchField({ name, label, hint }) {
   const field = useField(name);
   return (
-    <View
-      ref={field.viewRef}
-      collapsable={false}
-      style={[layout.row, styles.field]}
-    >
-      <View style={layout.fill}>
+    <View ref={field.viewRef} collapsable={false} style={layout.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => field.setValue(!field.value)}
+        style={styles.label}
+      >
         <AppText weight="bold">{label}</AppText>
         <FieldMessage errorCode={field.errorCode} hint={hint} />
-      </View>
+      </Pressable>
       <Switch
         aria-label={label}
         value={Boolean(field.value)}
@@ -30,5 +31,6 @@ export default function SwitchField({ name, label, hint }) {
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: sizes.touchTarget },
+  // The label toggles the switch too, which alone is under 44 points high.
+  label: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

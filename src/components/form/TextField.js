@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import AppInput from '../AppInput';
 import AppText from '../AppText';
 import FieldFrame from './FieldFrame';
-import { useField } from './FormContext';
+import { useField, useFormContext } from './FormContext';
 
 const INPUT_PROPS_BY_KIND = {
   text: {},
@@ -38,6 +38,10 @@ export default function TextField({
   ...inputProps
 }) {
   const field = useField(name);
+  const { fieldRegistry } = useFormContext();
+  const isLastInput = useSyncExternalStore(fieldRegistry.subscribe, () =>
+    fieldRegistry.isLastInput(name),
+  );
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame
@@ -56,7 +60,7 @@ export default function TextField({
         onChangeText={field.setValue}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        returnKeyType={onDone ? 'done' : 'next'}
+        returnKeyType={onDone || isLastInput ? 'done' : 'next'}
         submitBehavior="submit"
         onSubmitEditing={() => (onDone ?? field.focusNext)()}
         {...INPUT_PROPS_BY_KIND[kind]}

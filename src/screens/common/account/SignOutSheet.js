@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import ConfirmSheet from '../../../components/sheets/ConfirmSheet';
 import { useSignOut } from '../../../hooks/useAccount';
+import { countRecords } from '../../../sync/entries';
 
 export default function SignOutSheet({ sheet }) {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const unsyncedCount = useSelector(state => state.sync.entries.length);
+  const unsyncedCount = useSelector(state => countRecords(state.sync.entries));
 
   return (
     <ConfirmSheet
