@@ -27,7 +27,7 @@ export default function CalendarDay({ date: { dateString, day } }) {
       aria-label={[formatDate(dateString, 'dddd D MMMM'), description]
         .filter(Boolean)
         .join(', ')}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={() => onSelect(dateString)}
       style={styles.target}

@@ -7,7 +7,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { useCompany } from '../../../hooks/useCompanies';
 import { layout } from '../../../styles/layout';
-import { spacing } from '../../../styles/spacing';
+import { sizes, spacing } from '../../../styles/spacing';
 import { getJurisdictionText } from '../../../utils/jurisdictionText';
 import NotificationBell from '../../common/notifications/NotificationBell';
 
@@ -20,7 +20,7 @@ export default function HomeHeader() {
       <Touchable
         aria-label={`${company.legalName}. ${t('company.switch')}`}
         onPress={() => navigation.navigate('CompanyPicker')}
-        style={[layout.row, layout.fill]}
+        style={[layout.row, styles.switcher]}
       >
         <Avatar name={company.legalName} tone="primary" />
         <View style={layout.fill}>
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.sm,
     paddingVertical: spacing.md,
   },
+  switcher: { flex: 1, minHeight: sizes.touchTarget },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 });
