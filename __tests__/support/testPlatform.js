@@ -57,6 +57,7 @@ export function createTestPlatform(overrides) {
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     files: createTestFiles(),
     shareText: jest.fn(async () => {}),
+    openUrl: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
     DatePicker: TestDatePicker,
     PdfView: TestPdfView,

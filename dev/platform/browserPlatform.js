@@ -48,6 +48,9 @@ export const browserPlatform = {
   crashReporter: { reportError: console.error, setUserId() {} },
   files: browserFiles,
   shareText: async text => console.info('Shared text:', text),
+  openUrl: async url => {
+    window.open(url, '_blank', 'noopener');
+  },
   openSettings: async () => console.info('Opened the system settings'),
   DatePicker: BrowserDatePicker,
   PdfView: BrowserPdfView,

@@ -53,6 +53,11 @@ test('services tabs', async ({ phone, backend, t, capture }) => {
   await phone.pressText(t('people.edit'));
   await phone.getControl(t('common.save')).waitFor();
   await capture('person-edit');
+  await phone.press(t('common.close'));
+  await phone.pressText('Maria Santos');
+  await phone.pressText(t('people.remove'));
+  await phone.getControl(t('common.remove')).waitFor();
+  await capture('person-remove');
 });
 
 test('empty services tabs', async ({ phone, backend, t, capture }) => {

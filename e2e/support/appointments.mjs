@@ -12,7 +12,7 @@ export async function selectDate(phone, date) {
 }
 
 /** Publishes 15:00 and 15:30. All tests share one advisor, so each passes its own `dayOffset`. */
-export async function publishDay(backend, dayOffset) {
+export async function publishDay(backend, dayOffset, fields) {
   const date = addDays(backend.currentDate, dayOffset);
   const advisor = await backend.getSeededAdvisor();
   await readBody(
@@ -21,6 +21,7 @@ export async function publishDay(backend, dayOffset) {
       startTime: '15:00',
       endTime: '16:00',
       durationMin: 30,
+      ...fields,
     }),
   );
   return date;

@@ -28,6 +28,26 @@ test('a booking is confirmed by e-mail', async ({ phone, backend }) => {
   ).toBe('15:00 UAE time');
 });
 
+test("the link in an appointment's location opens", async ({
+  phone,
+  backend,
+}) => {
+  const date = await publishDay(backend, 77, {
+    location: 'Video call at https://call.example.com/sara.',
+  });
+  await pickFirstSlot(phone, backend, date);
+  await phone.press('Confirm appointment');
+  await phone.page.evaluate(() => {
+    window.open = url => Object.assign(window, { openedUrl: url });
+  });
+
+  await phone.press('Open link');
+
+  expect(await phone.page.evaluate(() => window.openedUrl)).toBe(
+    'https://call.example.com/sara',
+  );
+});
+
 test('a client reschedules an appointment', async ({ phone, backend }) => {
   const date = await publishDay(backend, 41);
   await pickFirstSlot(phone, backend, date);

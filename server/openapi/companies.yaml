@@ -104,6 +104,8 @@ schemas:
           ]
         properties:
           ownerId: { $ref: 'common.yaml#/schemas/Id' }
+          ownerName: { $ref: 'common.yaml#/schemas/NullableText' }
+          ownerEmail: { $ref: 'common.yaml#/schemas/NullableText' }
           advisorId: { $ref: 'common.yaml#/schemas/NullableText' }
           logoId: { $ref: 'common.yaml#/schemas/NullableText' }
           advisorName: { $ref: 'common.yaml#/schemas/NullableText' }

@@ -36,7 +36,7 @@ paths:
   read:
     post:
       operationId: markNotificationsRead
-      description: Marks the user's notification with `id`, or all of them without it.
+      description: Marks the user's notification with `id`, those about `caseId`, or all of them without either.
       x-roles: [client, advisor]
       requestBody:
         required: true
@@ -46,6 +46,7 @@ paths:
               type: object
               properties:
                 id: { $ref: 'common.yaml#/schemas/Id' }
+                caseId: { $ref: 'common.yaml#/schemas/Id' }
             example: {}
       responses:
         '204': { description: The notifications are read. }

@@ -7,6 +7,6 @@ export const listNotifications = (client, query) =>
 export const countUnreadNotifications = client =>
   client.get('/notifications/unread-count');
 
-/** Marks every notification when `id` is undefined. */
-export const markNotificationsRead = (client, id) =>
-  client.post('/notifications/read', { body: { id } });
+/** `filter` is `{ id }`, `{ caseId }`, or `{}` for every notification. */
+export const markNotificationsRead = (client, filter) =>
+  client.post('/notifications/read', { body: filter });

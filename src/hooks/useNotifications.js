@@ -24,12 +24,11 @@ export function useUnreadNotificationCount() {
   return data?.count ?? 0;
 }
 
-/** The mutation takes a notification's id, or nothing to mark all. */
 export function useMarkNotificationsRead() {
   const client = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: id => markNotificationsRead(client, id),
+    mutationFn: filter => markNotificationsRead(client, filter),
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY }),
   });

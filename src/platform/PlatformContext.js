@@ -35,6 +35,7 @@ import { createContext, useContext } from 'react';
  * @property {{ reportError(error: unknown): void, setUserId(id: string | null): void }} crashReporter
  * @property {Files} files
  * @property {(text: string) => Promise<unknown>} shareText
+ * @property {(url: string) => Promise<void>} openUrl Opens an https link in the app that handles it.
  * @property {() => Promise<void>} openSettings Opens the app's page in the system settings.
  * @property {import('react').ComponentType<{ uri: string, label: string, onError(): void }>} PdfView
  */

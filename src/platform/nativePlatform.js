@@ -28,6 +28,7 @@ export const nativePlatform = {
   applyLayoutDirection,
   files,
   shareText: message => Share.share({ message }),
+  openUrl: url => Linking.openURL(url),
   openSettings: () => Linking.openSettings(),
   DatePicker: NativeDatePicker,
   PdfView: NativePdfView,

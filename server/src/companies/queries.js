@@ -14,7 +14,11 @@ import {
   parseCursor,
 } from '../http/pagination.js';
 
-const COMPANY_COLUMNS = sql`companies.*, (SELECT name FROM users WHERE users.id = advisor_id) AS advisor_name`;
+const COMPANY_COLUMNS = sql`
+  companies.*,
+  (SELECT name FROM users WHERE users.id = advisor_id) AS advisor_name,
+  (SELECT name FROM users WHERE users.id = owner_id) AS owner_name,
+  (SELECT email FROM users WHERE users.id = owner_id) AS owner_email`;
 
 const buildAccessCondition = userId =>
   sql`(owner_id = ${userId} OR advisor_id = ${userId})`;

@@ -59,11 +59,11 @@ export async function countUnreadNotifications(database, userId) {
   return count;
 }
 
-/** Marks the user's notifications with `id`, those about `threadId`, or all of them. */
+/** Marks the user's notifications with `id`, those about `caseId` or `threadId`, or all of them. */
 export async function markNotificationsRead(
   database,
   userId,
-  { id, threadId },
+  { id, caseId, threadId },
 ) {
   await queryRow(
     database,
@@ -71,6 +71,7 @@ export async function markNotificationsRead(
     UPDATE notifications SET is_read = true
     WHERE user_id = ${userId} AND NOT is_read
       ${id ? sql`AND id = ${id}` : empty}
+      ${caseId ? sql`AND subject_type = 'case' AND subject_id = ${caseId}` : empty}
       ${threadId ? sql`AND subject_type = 'thread' AND subject_id = ${threadId}` : empty}`,
   );
 }

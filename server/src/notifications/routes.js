@@ -18,7 +18,10 @@ export function createNotificationsRouter({ pool }) {
   });
 
   router.post('/notifications/read', async ({ user, body }, response) => {
-    await markNotificationsRead(pool, user.id, { id: body.id });
+    await markNotificationsRead(pool, user.id, {
+      id: body.id,
+      caseId: body.caseId,
+    });
     await publishLiveEvent(pool, [user.id], { type: 'notifications' });
     response.status(204).end();
   });

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readBody } from '../../dev/actors.js';
+import { advanceCase } from '../../dev/caseActions.js';
+import { createRenewalCase } from '../support/cases.js';
 import { markRead, sendMessage } from '../support/messages.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -121,4 +123,15 @@ test("a previous advisor no longer sees the company's notifications", async () =
   await server.createAdvisor(owner);
 
   assert.deepEqual(await listNotifications(advisor), []);
+});
+
+test("marking a case's notifications leaves the message in its thread unread", async () => {
+  const { owner, advisor } = await createParties();
+  const serviceCase = await createRenewalCase(owner);
+  await advanceCase(advisor, serviceCase, 'with_authority');
+  await sendMessage(advisor, { threadId: serviceCase.id });
+
+  await owner.root.post('/notifications/read', { caseId: serviceCase.id });
+
+  assert.equal(await countUnread(owner), 1);
 });

@@ -13,6 +13,7 @@ import { getJurisdictionText } from '../../../utils/jurisdictionText';
 import CaseCard from '../../common/cases/CaseCard';
 import CompanyDetailsCard from './CompanyDetailsCard';
 import HandOverSheet from './HandOverSheet';
+import OwnerCard from './OwnerCard';
 
 function ClientOverview({ navigation }) {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ function ClientOverview({ navigation }) {
   const handOverSheet = useSheet();
   const header = (
     <>
+      <OwnerCard company={company} />
       <CompanyDetailsCard company={company} />
       <Card isList>
         <ListRow

@@ -8,14 +8,21 @@ import { useFormContext } from '../../../components/form/FormContext';
 import SelectField from '../../../components/form/SelectField';
 import TextField from '../../../components/form/TextField';
 
+/** A zone that is known by an acronym also shows its other name, which makes both searchable. */
+function describeZone(t, { id, emirate, focus }) {
+  const alias = t(`freeZoneAliases.${id}`, { defaultValue: '' });
+  const details = [
+    t(`emirates.${emirate}`),
+    ...focus.map(name => t(`zoneFocus.${name}`)),
+  ].join(' · ');
+  return alias ? `${alias}\n${details}` : details;
+}
+
 function listFreeZoneOptions(t) {
   const zoneOptions = FREE_ZONES.map(zone => ({
     value: zone.id,
     label: t(`freeZones.${zone.id}`),
-    description: [
-      t(`emirates.${zone.emirate}`),
-      ...zone.focus.map(focus => t(`zoneFocus.${focus}`)),
-    ].join(' · '),
+    description: describeZone(t, zone),
     tags: { emirate: [zone.emirate], focus: zone.focus },
   }));
   return [

@@ -4,10 +4,32 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import { useFormat } from '../../../hooks/useFormat';
+import { useAction } from '../../../hooks/useAction';
+import { usePlatform } from '../../../platform/PlatformContext';
 import { tones } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { radius, spacing } from '../../../styles/spacing';
+import { showErrorToast } from '../../../utils/toast';
 import { useSlotTime } from './slotTime';
+
+const LINK_PATTERN = /https:\/\/\S*[^\s.,;)]/;
+
+function LocationLinkButton({ url }) {
+  const { t } = useTranslation();
+  const { openUrl } = usePlatform();
+  const opening = useAction(() => openUrl(url), {
+    onError: () => showErrorToast(t('appointments.linkFailed')),
+  });
+  return (
+    <Button
+      variant="link"
+      icon="open-in-new"
+      label={t('appointments.openLink')}
+      onPress={opening.run}
+      style={styles.link}
+    />
+  );
+}
 
 function DateTile({ timestamp }) {
   const { formatTime } = useFormat();
@@ -37,6 +59,7 @@ export default function AppointmentCard({
   const { t } = useTranslation();
   const { getUaeText, getDeviceText } = useSlotTime();
   const { startsAt, advisorName, durationMin, location } = appointment;
+  const locationUrl = location?.match(LINK_PATTERN)?.[0];
   const details = [
     getDeviceText(startsAt),
     t('appointments.minuteCount', { count: durationMin }),
@@ -58,6 +81,7 @@ export default function AppointmentCard({
               {location}
             </AppText>
           ) : null}
+          {locationUrl && <LocationLinkButton url={locationUrl} />}
         </View>
       </View>
       {onCancel && (
@@ -89,5 +113,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: tones.info.backgroundColor,
   },
+  link: { alignSelf: 'flex-start' },
   day: { lineHeight: 24 },
 });

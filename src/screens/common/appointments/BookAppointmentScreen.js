@@ -119,10 +119,9 @@ export default function BookAppointmentScreen({ navigation, route }) {
                 title={t('appointments.noSlotsTitle')}
                 message={t('appointments.noSlotsMessage')}
                 action={{
-                  label: t('appointments.checkAgain'),
-                  variant: 'secondary',
-                  isLoading: openSlots.isFetching,
-                  onPress: openSlots.refetch,
+                  label: t('support.messageAdvisor'),
+                  onPress: () =>
+                    navigation.replace('Thread', { threadId: caseId }),
                 }}
               />
             )

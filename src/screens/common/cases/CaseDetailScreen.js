@@ -10,12 +10,14 @@ import { useIsOwner } from '../../../hooks/useSession';
 import CompanyGate from '../../../navigation/CompanyGate';
 import RequestSummary from '../../client/services/RequestSummary';
 import CaseAppointmentSection from '../appointments/CaseAppointmentSection';
+import { useCaseReadMarks } from '../notifications/useCaseReadMarks';
 import CaseMessageBar from '../support/CaseMessageBar';
 import CancelCaseButton from './CancelCaseButton';
 import CaseTimeline from './CaseTimeline';
 import ClientCard from './ClientCard';
 import DocumentsSection from './documents/DocumentsSection';
 import OutputFilesSection from './documents/OutputFilesSection';
+import FollowUpButton from './FollowUpButton';
 import ResultSection from './results/ResultSection';
 import StageActions from './StageActions';
 import StageBadge from './StageBadge';
@@ -27,9 +29,11 @@ function CaseDetail({ serviceCase }) {
   const isOwner = useIsOwner();
   const { title, subject } = useCaseText(serviceCase);
   const { number, type, stage } = serviceCase;
+  useCaseReadMarks(serviceCase.id);
   const footer = (
     <>
       <CaseMessageBar serviceCase={serviceCase} />
+      {isOwner && <FollowUpButton serviceCase={serviceCase} />}
       {!isOwner && isCaseOpen(serviceCase) && (
         <StageActions serviceCase={serviceCase} />
       )}

@@ -25,7 +25,7 @@ export default function NotificationsScreen() {
 
   function openNotification({ id, isRead, companyId, subject }) {
     if (!isRead) {
-      markRead.mutate(id);
+      markRead.mutate({ id });
     }
     const route = getSubjectRoute(subject, isOwner);
     if (route) {
@@ -39,9 +39,12 @@ export default function NotificationsScreen() {
       color={colors.primaryText}
       label={t('notifications.markAllRead')}
       onPress={() =>
-        markRead.mutate(undefined, {
-          onError: error => showErrorToast(getErrorText(t, error)),
-        })
+        markRead.mutate(
+          {},
+          {
+            onError: error => showErrorToast(getErrorText(t, error)),
+          },
+        )
       }
     />
   );
