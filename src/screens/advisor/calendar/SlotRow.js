@@ -5,6 +5,7 @@ import ListRow from '../../../components/ListRow';
 import { useOpenClientScreen } from '../../../hooks/useAdvisor';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../styles/colors';
+import { joinDetails } from '../../../utils/text';
 import { SERVICE_ICONS } from '../../client/services/serviceIcons';
 import { useSlotTime } from '../../common/appointments/slotTime';
 
@@ -17,14 +18,14 @@ export default function SlotRow({ slot, onWithdraw }) {
     start: formatTime(slot.startsAt),
     end: formatTime(addMinutes(slot.startsAt, slot.durationMin)),
   });
-  const joinDetails = (...details) =>
-    [...details, getDeviceText(slot.startsAt)].filter(Boolean).join(' · ');
+  const describeSlot = (...details) =>
+    joinDetails(t, [...details, getDeviceText(slot.startsAt)]);
   if (slot.status === 'booked') {
     return (
       <ListRow
         {...SERVICE_ICONS[slot.caseType]}
         title={title}
-        subtitle={joinDetails(
+        subtitle={describeSlot(
           slot.companyName,
           t(`services.types.${slot.caseType}.title`),
         )}
@@ -41,7 +42,7 @@ export default function SlotRow({ slot, onWithdraw }) {
       icon="clock-outline"
       tone="neutral"
       title={title}
-      subtitle={joinDetails(t('slots.free'))}
+      subtitle={describeSlot(t('slots.free'))}
       trailing={
         <IconButton
           icon="close"

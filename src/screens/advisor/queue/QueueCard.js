@@ -11,6 +11,7 @@ import { colors } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { spacing } from '../../../styles/spacing';
 import { getCurrentDate } from '../../../utils/currentDate';
+import { joinDetails } from '../../../utils/text';
 import { SERVICE_ICONS } from '../../client/services/serviceIcons';
 import { useCaseText } from '../../common/cases/useCaseText';
 import StageBadge from '../../common/cases/StageBadge';
@@ -85,9 +86,7 @@ export default function QueueCard({ serviceCase }) {
       <ListRow
         {...SERVICE_ICONS[type]}
         title={title}
-        subtitle={[...new Set([companyName, subject])]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails(t, [...new Set([companyName, subject])])}
         trailing={<CaseAge serviceCase={serviceCase} />}
       />
       <View style={[layout.spreadRow, styles.footer]}>

@@ -9,6 +9,7 @@ import {
   usePreviewDocument,
 } from '../../../hooks/useCaseDocuments';
 import { useFormat } from '../../../hooks/useFormat';
+import { joinDetails } from '../../../utils/text';
 import {
   getDocumentTitle,
   getHolderName,
@@ -27,7 +28,12 @@ function DocumentCard({ caseDocument }) {
         icon={isOutput ? 'file-certificate-outline' : fileIcon}
         tone={isOutput ? 'success' : 'info'}
         title={getDocumentTitle(t, caseDocument)}
-        subtitle={`${getHolderName(caseDocument) ?? personName ?? t(`services.types.${caseType}.title`)} · ${formatTimestampDate(uploadedAt)}`}
+        subtitle={joinDetails(t, [
+          getHolderName(caseDocument) ??
+            personName ??
+            t(`services.types.${caseType}.title`),
+          formatTimestampDate(uploadedAt),
+        ])}
         trailing={
           isOutput ? (
             <Badge tone="success" label={t('documentLibrary.issued')} />

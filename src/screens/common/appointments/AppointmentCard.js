@@ -9,6 +9,7 @@ import { usePlatform } from '../../../platform/PlatformContext';
 import { tones } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { radius, spacing } from '../../../styles/spacing';
+import { joinDetails } from '../../../utils/text';
 import { showErrorToast } from '../../../utils/toast';
 import { useSlotTime } from './slotTime';
 
@@ -74,7 +75,7 @@ export default function AppointmentCard({
           </AppText>
           <AppText variant="caption">{getUaeText(startsAt)}</AppText>
           <AppText variant="caption" secondary>
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(t, details)}
           </AppText>
           {location ? (
             <AppText selectable variant="caption" secondary>

@@ -16,6 +16,7 @@ import {
 } from '../../../hooks/useAppointments';
 import { useFormat } from '../../../hooks/useFormat';
 import { layout } from '../../../styles/layout';
+import { joinDetails } from '../../../utils/text';
 import { showToast } from '../../../utils/toast';
 import CalendarCard from './CalendarCard';
 import SlotGrid from './SlotGrid';
@@ -81,9 +82,10 @@ export default function BookAppointmentScreen({ navigation, route }) {
       />
       {slot && (
         <AppText variant="caption" weight="bold" style={layout.centeredText}>
-          {[getUaeText(slot.startsAt), getDeviceText(slot.startsAt)]
-            .filter(Boolean)
-            .join(' · ')}
+          {joinDetails(t, [
+            getUaeText(slot.startsAt),
+            getDeviceText(slot.startsAt),
+          ])}
         </AppText>
       )}
       <Button

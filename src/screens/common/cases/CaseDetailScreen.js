@@ -8,6 +8,7 @@ import Skeleton from '../../../components/Skeleton';
 import { useCase } from '../../../hooks/useCases';
 import { useIsOwner } from '../../../hooks/useSession';
 import CompanyGate from '../../../navigation/CompanyGate';
+import { joinDetails } from '../../../utils/text';
 import RequestSummary from '../../client/services/RequestSummary';
 import CaseAppointmentSection from '../appointments/CaseAppointmentSection';
 import { useCaseReadMarks } from '../notifications/useCaseReadMarks';
@@ -47,9 +48,7 @@ function CaseDetail({ serviceCase }) {
   return (
     <Screen
       title={title}
-      subtitle={[subject, t('cases.number', { number })]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails(t, [subject, t('cases.number', { number })])}
       trailing={<StageBadge stage={stage} />}
       footer={footer}
     >

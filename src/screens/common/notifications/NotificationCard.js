@@ -8,6 +8,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { colors } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { radius, spacing } from '../../../styles/spacing';
+import { joinDetails } from '../../../utils/text';
 import { getSubjectIcon } from './subjectRoutes';
 
 export default function NotificationCard({ notification, onPress }) {
@@ -39,7 +40,7 @@ export default function NotificationCard({ notification, onPress }) {
           {getText('body')}
         </AppText>
         <AppText variant="small" secondary numberOfLines={1}>
-          {`${formatRecentTime(createdAt)} · ${companyName}`}
+          {joinDetails(t, [formatRecentTime(createdAt), companyName])}
         </AppText>
       </View>
       {!isRead && (

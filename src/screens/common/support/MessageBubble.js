@@ -9,6 +9,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useUser } from '../../../hooks/useSession';
 import { colors, tones } from '../../../styles/colors';
 import { radius, spacing } from '../../../styles/spacing';
+import { joinDetails } from '../../../utils/text';
 import AttachmentRow from './AttachmentRow';
 
 export default function MessageBubble({ message }) {
@@ -52,7 +53,7 @@ export default function MessageBubble({ message }) {
         color={tones.neutral.color}
         style={styles.details}
       >
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(t, details)}
       </AppText>
     </View>
   );

@@ -8,6 +8,7 @@ import ScrollContent from '../../../components/ScrollContent';
 import { useCompany } from '../../../hooks/useCompanies';
 import { useMessages, useThread } from '../../../hooks/useMessages';
 import { useIsOwner } from '../../../hooks/useSession';
+import { joinDetails } from '../../../utils/text';
 import Composer from './Composer';
 import MessageList from './MessageList';
 import { getAdvisorName, getThreadTitle } from './threadText';
@@ -18,7 +19,7 @@ function getHeaderText(t, { company, thread, isOwner }) {
   if (!isOwner) {
     return {
       title: thread?.ownerName || company.legalName,
-      subtitle: [caseTitle, company.legalName].filter(Boolean).join(' · '),
+      subtitle: joinDetails(t, [caseTitle, company.legalName]),
     };
   }
   return company.advisorId

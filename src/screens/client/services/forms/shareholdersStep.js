@@ -14,6 +14,7 @@ import { colors } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { listCountryOptions } from '../../../../utils/countries';
 import { getErrorText } from '../../../../utils/errorText';
+import { joinDetails } from '../../../../utils/text';
 
 export const EMPTY_SHAREHOLDER = { fullName: '', nationality: '', share: '' };
 
@@ -101,14 +102,12 @@ function ShareholderSummary({ values }) {
   return values.shareholders.map(
     ({ fullName, nationality, share, isResident }, index) => (
       <AppText key={index}>
-        {[
+        {joinDetails(t, [
           fullName,
           countryOptions.find(option => option.value === nationality)?.label,
           isResident && t('setup.shareholders.isResident'),
           `${share}%`,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        ])}
       </AppText>
     ),
   );

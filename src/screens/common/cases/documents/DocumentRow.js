@@ -5,13 +5,14 @@ import Badge from '../../../../components/Badge';
 import IconTile from '../../../../components/IconTile';
 import Touchable from '../../../../components/Touchable';
 import { usePreviewDocument } from '../../../../hooks/useCaseDocuments';
+import { useFormat } from '../../../../hooks/useFormat';
 import { colors } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { sizes, spacing } from '../../../../styles/spacing';
+import { joinDetails } from '../../../../utils/text';
 import {
   getDocumentName,
   getDocumentTitle,
-  getFileText,
   getHolderName,
 } from './documentText';
 
@@ -35,11 +36,15 @@ export function DocumentBadge({ status }) {
 /** A document that opens its file on a tap. `hint` replaces missing details; `children` go below the row. */
 export default function DocumentRow({ document, hint, trailing, children }) {
   const { t } = useTranslation();
+  const { formatFileSize } = useFormat();
   const previewDocument = usePreviewDocument();
-  const { status, note, fileName } = document;
+  const { status, note, fileName, sizeBytes } = document;
   const holderName = getHolderName(document);
   const details =
-    note ?? (fileName ? getFileText(t, document) : !holderName && hint);
+    note ??
+    (fileName
+      ? joinDetails(t, [fileName, formatFileSize(sizeBytes)])
+      : !holderName && hint);
   const Summary = fileName ? Touchable : View;
   const previewProps = fileName && {
     'aria-label': `${t('caseDocuments.view')}: ${getDocumentName(t, document)}`,

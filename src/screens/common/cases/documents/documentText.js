@@ -1,5 +1,3 @@
-const BYTES_PER_KILOBYTE = 1024;
-
 export function getDocumentTitle(t, { kind, label, fileName }) {
   return kind === 'other' ? (label ?? fileName) : t(`documentKinds.${kind}`);
 }
@@ -13,15 +11,3 @@ export const getDocumentName = (t, document) =>
   [getDocumentTitle(t, document), getHolderName(document)]
     .filter(Boolean)
     .join(', ');
-
-/** Returns "offer.pdf · 240 KB". */
-export function getFileText(t, { fileName, sizeBytes }) {
-  const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);
-  const sizeText =
-    kilobytes < BYTES_PER_KILOBYTE
-      ? t('caseDocuments.kilobytes', { size: kilobytes })
-      : t('caseDocuments.megabytes', {
-          size: (kilobytes / BYTES_PER_KILOBYTE).toFixed(1),
-        });
-  return `${fileName} · ${sizeText}`;
-}

@@ -8,6 +8,7 @@ import { useForm } from '../../../../components/form/useForm';
 import Notice from '../../../../components/Notice';
 import { useCase, useChangeCaseStage } from '../../../../hooks/useCases';
 import { getCurrentDate } from '../../../../utils/currentDate';
+import { joinDetails } from '../../../../utils/text';
 import { showToast } from '../../../../utils/toast';
 import { useCaseText } from '../useCaseText';
 import { RESULT_FIELD_KINDS } from './resultFields';
@@ -50,7 +51,7 @@ export default function CaseResultScreen({ navigation, route }) {
     <FormScreen
       form={form}
       title={t('advisor.moves.completed.action')}
-      subtitle={[title, subject].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(t, [title, subject])}
       submitLabel={t('advisor.moves.completed.action')}
     >
       <Notice message={t(`advisor.resultEffects.${serviceCase.type}`)} />
