@@ -72,6 +72,26 @@ test('asks before leaving changes that were made after a preview', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('keeps a change that was made while a preview was being saved', async () => {
+  const { server } = await openEditorWithCustomer();
+  let finishSave;
+  const savePromise = new Promise(resolve => {
+    finishSave = resolve;
+  });
+  server.overrides.set('createInvoice', async draft => {
+    await savePromise;
+    return [201, { ...draft, version: 1 }];
+  });
+  await press('Preview');
+  await press('14 days', 'radio');
+
+  finishSave();
+  await screen.findByText('Draft.pdf');
+  await press('Go back');
+
+  expect(await screen.findByRole('radio', { name: '14 days' })).toBeChecked();
+});
+
 test('explains that a company in formation cannot send invoices yet', async () => {
   const phone = await createSignedInPhone({
     company: { status: 'in_formation', licenceExpiry: null },

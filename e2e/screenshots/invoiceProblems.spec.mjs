@@ -58,7 +58,13 @@ test('undeliverable e-mail', async ({ phone, backend, t, capture }) => {
 
 test('draft changed elsewhere', async ({ phone, backend, t, capture }) => {
   const owner = await backend.createOwner();
-  const draft = await createDraft(owner, { reference: 'PO-1' });
+  const customer = await createCustomer(owner, {
+    email: 'accounts@falcon.example',
+  });
+  const draft = await createDraft(owner, {
+    customerId: customer.id,
+    reference: 'PO-1',
+  });
   await phone.open(owner);
   await phone.openTab(t('invoices.title'));
   await phone.pressText('Falcon Events');

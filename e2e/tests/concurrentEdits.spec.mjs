@@ -72,6 +72,27 @@ test("a changed editor can keep its version over another device's", async ({
     .toMatchObject({ reference: 'PO-3' });
 });
 
+test("the editor shows the other device's version after its own is discarded", async ({
+  phone,
+  backend,
+}) => {
+  const { owner, draft } = await openDraft(phone, backend);
+  await phone.fill("Customer's reference", 'PO-3');
+  await editReference(owner, draft, 'PO-2');
+  await phone.press('Save draft');
+
+  await phone.pressText('1 change needs your attention');
+  await phone.press('Discard');
+  await phone.getText('Discard this change?').waitFor();
+  await phone.press('Discard');
+  await phone.getText('Everything is synced').waitFor();
+  await phone.press('Go back');
+
+  await expect(phone.getControl("Customer's reference", 'textbox')).toHaveValue(
+    'PO-2',
+  );
+});
+
 test('a changed editor keeps its input as a new draft after another device sent the invoice', async ({
   phone,
   backend,

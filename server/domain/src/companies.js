@@ -58,7 +58,12 @@ export const companySchema = yup.object({
     ),
   licenceNo: createTextField(50).required('required'),
   licenceExpiry: createDateField().required('required'),
-  licenceIssueDate: createDateField(),
+  licenceIssueDate: createDateField().test(
+    'order',
+    'after_licence_expiry',
+    (date, { parent }) =>
+      !date || !parent.licenceExpiry || date <= parent.licenceExpiry,
+  ),
   financialYearEnd: createMonthEndField()
     .default(DEFAULT_FINANCIAL_YEAR_END)
     .required('required'),

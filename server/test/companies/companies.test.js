@@ -41,6 +41,16 @@ test('rejects a TRN that is not 15 digits', async () => {
   );
 });
 
+test('rejects an incorporation date after the licence expiry', async () => {
+  const owner = await server.createOwner();
+
+  const response = await owner.patch('', { licenceIssueDate: '2028-02-11' });
+
+  assert.deepEqual(response.body.fields, {
+    licenceIssueDate: 'after_licence_expiry',
+  });
+});
+
 test('rejects a free zone as a mainland jurisdiction', async () => {
   const owner = await server.createOwner();
 

@@ -1,6 +1,6 @@
 import { parseInput } from '@marsa/domain/fields';
 import { useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { createFieldRegistry } from './fieldRegistry';
 
@@ -30,6 +30,17 @@ export function useForm({
     validateOnBlur: false,
     validate: values => parseInput(schema, values, context).fieldErrors ?? {},
   });
+
+  const latestValuesRef = useRef(formik.values);
+  useEffect(() => {
+    latestValuesRef.current = formik.values;
+  });
+
+  /** Makes the submitted values the ones that `isDirty` compares with. Input typed during the request stays. */
+  function markSaved() {
+    formik.resetForm({ values: formik.values });
+    formik.setValues(latestValuesRef.current);
+  }
 
   function showErrors(fieldErrors) {
     formik.setErrors(fieldErrors);
@@ -64,8 +75,7 @@ export function useForm({
     setValue: formik.setFieldValue,
     setValues: changes =>
       formik.setValues(values => ({ ...values, ...changes })),
-    /** Makes the current values the ones that `isDirty` compares with. */
-    markSaved: () => formik.resetForm({ values: formik.values }),
+    markSaved,
     /** Replaces the input with `values`, which `isDirty` then compares with. */
     resetValues: values => formik.resetForm({ values }),
     /** The values that `isDirty` compares with. */

@@ -17,9 +17,7 @@ function AddressNotice({ customerId, refusedEmail, resendAction }) {
     return (
       <Notice
         tone="primary"
-        message={t('invoices.undeliverable.corrected', {
-          email: customer.email,
-        })}
+        message={t('invoices.undeliverable.corrected')}
         action={{ label, isLoading, onPress }}
       />
     );
@@ -28,7 +26,7 @@ function AddressNotice({ customerId, refusedEmail, resendAction }) {
     <>
       <Notice
         tone="danger"
-        message={t('invoices.undeliverable.refused', { email: refusedEmail })}
+        message={t('invoices.undeliverable.refused')}
         action={
           customer && {
             label: t('invoices.undeliverable.correct'),

@@ -30,7 +30,11 @@ export default function CustomerField() {
   }
 
   return (
-    <View ref={field.viewRef} collapsable={false} style={styles.field}>
+    <View
+      ref={field.viewRef}
+      collapsable={false}
+      style={[styles.field, field.errorCode && styles.invalid]}
+    >
       {customer ? (
         <CustomerRow
           customer={customer}
@@ -71,4 +75,5 @@ export default function CustomerField() {
 
 const styles = StyleSheet.create({
   field: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  invalid: { marginBottom: 0 },
 });

@@ -32,7 +32,7 @@ export default function InvoiceEditorScreen({ route }) {
   if (draft) {
     return (
       <InvoiceForm
-        key={draft.version}
+        key={`${draft.version}:${draft.syncState}`}
         draft={draft}
         latestDraft={query.data}
         onReload={setDraft}

@@ -17,6 +17,16 @@ import { showSavedToast, showToast } from '../../../../utils/toast';
 
 const MISSING_DETAILS_CODES = ['trn_required', 'company_address_required'];
 
+/** A refused change that was discarded can have the same version as the other device's edit. */
+function isOutdated(savedDraft, latestDraft) {
+  if (!savedDraft || !latestDraft) {
+    return false;
+  }
+  const isRefusalResolved =
+    savedDraft.syncState === 'refused' && !latestDraft.syncState;
+  return isRefusalResolved || latestDraft.version > savedDraft.version;
+}
+
 /**
  * The editor's form. `submit({ action })` saves the draft, and then leaves ("save"), sends it
  * ("send") or opens it ("preview"). `company` in that argument is a just-updated company that the
@@ -117,9 +127,7 @@ export function useInvoiceForm(
   });
 
   const shouldReload =
-    latestDraft?.version > savedDraft?.version &&
-    !form.isDirty &&
-    !form.isSubmitting;
+    isOutdated(savedDraft, latestDraft) && !form.isDirty && !form.isSubmitting;
   useEffect(() => {
     if (shouldReload) {
       onReload(latestDraft);
