@@ -49,3 +49,17 @@ test('retries a failed payment with the same id', async () => {
     .map(({ body }) => body.id);
   expect(secondId).toBe(firstId);
 });
+
+test('asks for an IBAN when the pay link offers no way to pay', async () => {
+  await openInvoice({ payLinkId: null });
+
+  expect(await screen.findByText(/^Add your IBAN/)).toBeOnTheScreen();
+});
+
+test('asks for no IBAN when the pay link takes cards', async () => {
+  await openInvoice({ payLinkId: 'link-1' });
+
+  await screen.findByText('Share link');
+
+  expect(screen.queryByText(/^Add your IBAN/)).toBeNull();
+});

@@ -50,6 +50,14 @@ export async function listAccessibleCompanies(
   return buildPage(rows, limit);
 }
 
+/** Returns the current `{ accountName, iban }`, or undefined for a company without an IBAN. */
+export function findBankAccount(database, companyId) {
+  return queryRow(
+    database,
+    sql`SELECT legal_name AS account_name, iban FROM companies WHERE id = ${companyId} AND iban IS NOT NULL`,
+  );
+}
+
 export function lockCompany(client, companyId) {
   return queryRow(
     client,

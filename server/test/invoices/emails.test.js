@@ -144,6 +144,19 @@ test('sends no plain invoice that was voided before delivery', async () => {
   assert.deepEqual(server.listEmails(invoice.recipient.email), []);
 });
 
+test('resends with an IBAN that was added after Send', async () => {
+  const owner = await server.createOwner();
+  const invoice = await createSentInvoice(owner);
+  await server.runJobs();
+  await readBody(owner.patch('', { iban: 'AE070331234567890123456' }));
+
+  await owner.post(`/invoices/${invoice.id}/emails`, { kind: 'invoice' });
+  await server.runJobs();
+
+  const [, resentEmail] = server.listEmails(invoice.recipient.email);
+  assert.match(resentEmail.text, /AE07 0331 2345 6789 0123 456/);
+});
+
 test('rejects an e-mail of a draft', async () => {
   const owner = await server.createOwner();
 

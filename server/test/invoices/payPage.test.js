@@ -134,3 +134,15 @@ test('hides the credit note of another invoice of the company', async () => {
 
   assert.equal(response.status, 404);
 });
+
+test('shows the current IBAN after the company changes its bank', async () => {
+  const owner = await server.createOwner({ iban: 'AE070331234567890123456' });
+  const invoice = await createSentInvoice(owner);
+  await readBody(owner.patch('', { iban: 'AE460090000000123456789' }));
+
+  const { text } = await server.agent.get(getPayPath(invoice));
+
+  assert.deepEqual(text.match(/AE\d\d [\d ]+/g), [
+    'AE46 0090 0000 0012 3456 789',
+  ]);
+});

@@ -6,10 +6,11 @@ import { formatIban } from '../supplier.js';
 /**
  * Returns the argument of renderEmail for an e-mail to an invoice's customer. Its heading is also the subject.
  * @param {{ kind: string, invoice: object, payment?: object, creditNote?: object,
- *   payUrl: string, language: string, currentDate: string }} context
+ *   bankAccount?: object, payUrl: string, language: string, currentDate: string }} context
  */
 export function buildEmailContent(context) {
-  const { kind, invoice, payment, creditNote, payUrl, language } = context;
+  const { kind, invoice, payment, creditNote, bankAccount, payUrl, language } =
+    context;
   const t = getTranslator(language);
   const formatMoney = amount => t('money', { amount: formatAmount(amount) });
   const hasBalance = isPositiveAmount(invoice.balance);
@@ -30,7 +31,7 @@ export function buildEmailContent(context) {
   const showsBalance =
     kind !== 'reminder' &&
     (kind !== 'invoice' || invoice.balance !== invoice.total);
-  const showsIban = hasBalance && invoice.supplier.iban;
+  const showsIban = hasBalance && bankAccount;
   const details = [
     ['invoiceNumber', invoice.number],
     ['reference', invoice.reference],
@@ -39,7 +40,7 @@ export function buildEmailContent(context) {
     ['reason', creditNote?.reason],
     ['dueDate', hasBalance && values.dueDate],
     ['balance', showsBalance && formatMoney(hasBalance ? invoice.balance : 0)],
-    ['iban', showsIban && formatIban(invoice.supplier.iban)],
+    ['iban', showsIban && formatIban(bankAccount.iban)],
   ];
   return {
     language,

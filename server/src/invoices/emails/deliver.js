@@ -1,6 +1,7 @@
 import { getInvoiceStatus } from '@marsa/domain/invoices';
 import { isPermanentRefusal } from '../../adapters/smtpMailer.js';
 import { runWithCompanyLock } from '../../companies/lock.js';
+import { findBankAccount } from '../../companies/queries.js';
 import { renderEmail } from '../../email/render.js';
 import { notifyUser } from '../../notifications/service.js';
 import { findCreditNote } from '../creditNoteQueries.js';
@@ -25,6 +26,7 @@ async function loadContext({ pool, clock, config }, companyId, email) {
     payment: paymentId && (await findPayment(pool, invoiceId, paymentId)),
     creditNote:
       creditNoteId && (await findCreditNote(pool, companyId, creditNoteId)),
+    bankAccount: await findBankAccount(pool, companyId),
     payUrl: getPayUrl(config, invoice.payToken),
     language: owner.language,
     ownerEmail: owner.email,

@@ -34,7 +34,7 @@ function describeBalance({ status, balance, total }) {
 
 /**
  * Without `invoice`, renders the outage state if `isUnavailable`, and otherwise the unknown-link state.
- * @param {{ language: string, invoice?: object, creditNotes?: object[], pagePath?: string,
+ * @param {{ language: string, invoice?: object, bankAccount?: object, creditNotes?: object[], pagePath?: string,
  *   canPayByCard?: boolean, hasCheckoutFailed?: boolean, isUnavailable?: boolean }} page
  */
 export function renderPayPage({ invoice, language, ...page }) {

@@ -3,6 +3,7 @@ import { LANGUAGES } from '@marsa/domain/auth';
 import { isPositiveAmount } from '@marsa/domain/money';
 import express, { Router } from 'express';
 import helmet from 'helmet';
+import { findBankAccount } from '../../companies/queries.js';
 import { isConnectionError } from '../../database/errors.js';
 import { listCreditNotes } from '../creditNoteQueries.js';
 import { createCheckoutUrl } from '../gateway.js';
@@ -82,6 +83,7 @@ export function createPayPageRouter(dependencies) {
     const { invoice } = request;
     return renderPayPage({
       invoice: serializeInvoice(dependencies, invoice),
+      bankAccount: await findBankAccount(pool, invoice.companyId),
       creditNotes: await listCreditNotes(pool, invoice.id),
       pagePath: `/pay/${invoice.payToken}`,
       language: getLanguage(request),

@@ -10,6 +10,7 @@ import InvoiceContent from './InvoiceContent';
 import InvoiceHistory from './InvoiceHistory';
 import InvoiceShortcuts from './InvoiceShortcuts';
 import InvoiceSummary from './InvoiceSummary';
+import MissingIbanNotice from './MissingIbanNotice';
 import UndeliverableNotice from './UndeliverableNotice';
 import { useInvoiceActions } from './useInvoiceActions';
 import VoidSheet from './VoidSheet';
@@ -47,6 +48,7 @@ export default function InvoiceDetail({ invoice }) {
             resendAction={actions.resend}
           />
         )}
+        {actions.share_link && <MissingIbanNotice invoice={invoice} />}
         <InvoiceShortcuts actions={actions} />
         <InvoiceContent invoice={invoice} />
         {invoice.status !== 'draft' && <InvoiceHistory invoice={invoice} />}
