@@ -1,8 +1,9 @@
 schemas:
   Id: { type: string, format: uuid, pattern: '^[0-9a-fA-F-]{36}$' }
-  Date: { type: string, format: date, pattern: '^(19|20)' }
+  # Input ends in 2099; a period or due date that is derived from it can be later.
+  Date: { type: string, format: date, pattern: '^(19|20|210)' }
   NullableDate:
-    { type: string, format: date, pattern: '^(19|20)', nullable: true }
+    { type: string, format: date, pattern: '^(19|20|210)', nullable: true }
   Timestamp: { type: string, format: date-time }
   Amount: { type: string, pattern: '^-?\d+\.\d{2}$' }
   DecimalInput: { type: string, maxLength: 50 }

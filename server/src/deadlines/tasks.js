@@ -38,7 +38,9 @@ async function sendCompanyReminders(dependencies, company) {
   }
 }
 
+/** One company's failure fails the job only at the end, so that it holds back no other company. */
 async function sendDeadlineReminders(dependencies) {
+  let firstError;
   let companies = [];
   do {
     companies = await listLicensedCompanies(dependencies.pool, {
@@ -46,9 +48,16 @@ async function sendDeadlineReminders(dependencies) {
       limit: COMPANY_BATCH_SIZE,
     });
     for (const company of companies) {
-      await sendCompanyReminders(dependencies, company);
+      try {
+        await sendCompanyReminders(dependencies, company);
+      } catch (error) {
+        firstError ??= error;
+      }
     }
   } while (companies.length === COMPANY_BATCH_SIZE);
+  if (firstError) {
+    throw firstError;
+  }
 }
 
 export const deadlineTasks = { send_deadline_reminders: sendDeadlineReminders };

@@ -172,3 +172,15 @@ test('refuses a field named "constructor"', async () => {
 
   assert.deepEqual([status, body.code], [422, 'malformed_request']);
 });
+
+test('lists the tax periods of a licence that is issued on the last valid date', async () => {
+  const owner = await server.createOwner();
+  await owner.patch('', { licenceIssueDate: '2099-12-31' });
+
+  const { body } = await owner.get('/tax-periods');
+
+  assert.equal(
+    body.items.find(({ taxType }) => taxType === 'ct').end,
+    '2100-12-31',
+  );
+});
