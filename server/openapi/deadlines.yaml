@@ -40,6 +40,8 @@ schemas:
             emirates_id,
             vat_return,
             ct_return,
+            vat_payment,
+            ct_payment,
             ct_registration,
             e_invoicing_provider,
             e_invoicing_start,

@@ -4,7 +4,7 @@ export const RENEWAL_WINDOW_DAYS = 60;
 export const REMINDER_DAYS = 14;
 
 const RENEWAL_KINDS = ['licence', 'visa'];
-const TAX_RETURN_KINDS = ['vat_return', 'ct_return'];
+const TAX_KINDS = ['vat_return', 'ct_return', 'vat_payment', 'ct_payment'];
 const HOME_ITEM_COUNT = 3;
 
 /**
@@ -28,10 +28,10 @@ export function isRenewalDue({ dueDate, caseId }, currentDate) {
   );
 }
 
-/** Returns the nearest of `deadlines`, which is sorted by date, always with the next tax return and the licence. */
+/** Returns the nearest of `deadlines`, which is sorted by date, always with the next tax date and the licence. */
 export function selectHomeDeadlines(deadlines) {
   const pinned = [
-    deadlines.find(({ kind }) => TAX_RETURN_KINDS.includes(kind)),
+    deadlines.find(({ kind }) => TAX_KINDS.includes(kind)),
     deadlines.find(({ kind }) => kind === 'licence'),
   ].filter(Boolean);
   const nearest = deadlines

@@ -1,3 +1,4 @@
+import { compareAmounts, isPositiveAmount } from '@marsa/domain/money';
 import { getCorporateTaxRegistrationDueDate } from '@marsa/domain/taxPeriods';
 import { E_INVOICING } from '@marsa/domain/taxRates';
 import { listCurrentPeriods } from '../tax/periods.js';
@@ -32,13 +33,24 @@ function linkOpenCase(deadline, openCases) {
   return { ...deadline, caseId: openCase?.id ?? null };
 }
 
-function listReturnDeadlines(periods) {
+/** A return that was filed elsewhere may also have been paid elsewhere. */
+const isUnpaid = ({ caseId, snapshot, paidAmount }) =>
+  caseId !== null &&
+  isPositiveAmount(snapshot.amountDue) &&
+  compareAmounts(paidAmount, snapshot.amountDue) < 0;
+
+/** A period's deadline is its return and, once that is filed, its payment. */
+function listTaxDeadlines(periods) {
   return periods
-    .filter(period => period.status !== 'filed' && !period.isHistorical)
-    .map(({ id, taxType, start, end, dueDate, caseId }) => ({
-      kind: `${taxType}_return`,
+    .filter(
+      period =>
+        !period.isHistorical && (period.status !== 'filed' || isUnpaid(period)),
+    )
+    .map(({ id, taxType, start, end, dueDate, status, caseId }) => ({
+      ...(status === 'filed'
+        ? { kind: `${taxType}_payment`, caseId: null }
+        : { kind: `${taxType}_return`, caseId }),
       dueDate,
-      caseId,
       taxPeriod: { id, taxType, start, end },
     }));
 }
@@ -58,7 +70,7 @@ export async function listDeadlines({ pool, clock }, company) {
     ...listCompanyDeadlines(company, currentDate),
     ...personExpiries,
   ].map(deadline => linkOpenCase(deadline, openCases));
-  return [...listReturnDeadlines(periods), ...requestDeadlines]
+  return [...listTaxDeadlines(periods), ...requestDeadlines]
     .map(deadline => ({
       id: [deadline.kind, deadline.personId, deadline.dueDate]
         .filter(Boolean)

@@ -7,37 +7,27 @@ import { listPayments } from './queries.js';
 import { listUnreportedSegments } from './vatSegments.js';
 import { listWarnings } from './warnings.js';
 
+const PERIOD_FIELDS = [
+  'id',
+  'companyId',
+  'taxType',
+  'start',
+  'end',
+  'dueDate',
+  'status',
+  'caseId',
+  'filingReference',
+  'isHistorical',
+];
+
 /** @param [segment] The period's unreported segment; a corporate tax period and an open one need none. */
 function serializePeriod(period, segment) {
-  const {
-    id,
-    companyId,
-    taxType,
-    start,
-    end,
-    dueDate,
-    status,
-    caseId,
-    filingReference,
-    isHistorical,
-    snapshot,
-  } = period;
+  const { snapshot } = period;
   const disclosedVat = segment
     ? getNetVat(segment.disclosedTotals)
     : ZERO_AMOUNT;
   return {
-    ...{
-      id,
-      companyId,
-      taxType,
-      start,
-      end,
-      dueDate,
-      status,
-      caseId,
-      filingReference,
-      isHistorical,
-    },
+    ...Object.fromEntries(PERIOD_FIELDS.map(name => [name, period[name]])),
     disclosedVat,
     outstandingAmount:
       snapshot &&

@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readBody } from '../../dev/actors.js';
-import { listTaxPeriods } from '../../dev/taxActions.js';
+import { fileReturn, listTaxPeriods } from '../../dev/taxActions.js';
 import { deadlineTasks } from '../../src/deadlines/tasks.js';
 import { createRenewalCase } from '../support/cases.js';
+import { PDF_FILE } from '../support/files.js';
 import { createPerson } from '../support/people.js';
-import { markFiledElsewhere } from '../support/tax.js';
+import {
+  createSale,
+  createTaxYear,
+  markFiledElsewhere,
+  postTaxPayment,
+} from '../support/tax.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -128,4 +134,40 @@ test('names the person in a visa reminder', async () => {
   assert.deepEqual(await listReminderSubjects(owner, ['2027-06-01'], /Visa/), [
     'Visa of Omar Haddad: valid until 31 Jul 2027',
   ]);
+});
+
+/** The first quarter is filed on 2027-04-02, with 50.00 to pay by 2027-04-28. */
+async function createUnpaidReturn() {
+  const { owner, advisor, quarters } = await createTaxYear(server);
+  server.setDate('2027-04-02');
+  await createSale(owner, '2027-02-01', 1000);
+  await fileReturn({ owner, advisor }, quarters[0], PDF_FILE);
+  return { owner, period: quarters[0] };
+}
+
+test('reminds of the payment of a filed return', async () => {
+  const { owner } = await createUnpaidReturn();
+
+  const subjects = await listReminderSubjects(
+    owner,
+    ['2027-04-14'],
+    /^Pay your VAT/,
+  );
+
+  assert.equal(subjects.length, 1);
+});
+
+test('drops the payment deadline once the return is paid', async () => {
+  const { owner, period } = await createUnpaidReturn();
+
+  await readBody(
+    postTaxPayment(owner, period, { amount: '50', date: '2027-04-02' }),
+  );
+
+  assert.deepEqual(
+    (await listDeadlines(owner)).filter(
+      ({ dueDate }) => dueDate === '2027-04-28',
+    ),
+    [],
+  );
 });
