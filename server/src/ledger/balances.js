@@ -9,7 +9,7 @@ import { queryRows, sql } from '../database/query.js';
 
 export const EARLIEST_DATE = '1900-01-01';
 
-/** Selects an inclusive date range as stored balances of whole months plus the lines of partial months. */
+/** Selects an inclusive date range as the balances of its whole months plus those of the remaining days. */
 function buildMovements(companyId, startDate, endDate) {
   const wholeMonthsStart = addDays(getMonthEnd(addDays(startDate, -1)), 1);
   const afterEndDate = addDays(endDate, 1);
@@ -17,15 +17,15 @@ function buildMovements(companyId, startDate, endDate) {
     wholeMonthsStart,
     getMonthStart(afterEndDate),
   );
-  const buildLines = (fromDate, beforeDate) => sql`
-    SELECT ${getMonthStart(fromDate)}::date, account, treatment, sum(amount) FROM journal_lines
+  const buildDays = (fromDate, beforeDate) => sql`
+    SELECT ${getMonthStart(fromDate)}::date, account, treatment, sum(amount) FROM journal_daily_balances
     WHERE company_id = ${companyId} AND date >= ${fromDate} AND date < ${beforeDate}
     GROUP BY account, treatment`;
   return sql`
     SELECT month, account, treatment, amount FROM journal_balances
     WHERE company_id = ${companyId} AND month >= ${wholeMonthsStart} AND month < ${wholeMonthsEnd}
-    UNION ALL ${buildLines(startDate, getEarlierDate(wholeMonthsStart, afterEndDate))}
-    UNION ALL ${buildLines(wholeMonthsEnd, afterEndDate)}`;
+    UNION ALL ${buildDays(startDate, getEarlierDate(wholeMonthsStart, afterEndDate))}
+    UNION ALL ${buildDays(wholeMonthsEnd, afterEndDate)}`;
 }
 
 /** Returns `{ month, account, treatment, amount }` rows. Debits are positive. */

@@ -15,7 +15,7 @@ export function reverseLines(lines) {
   return lines.map(line => ({ ...line, amount: negateAmount(line.amount) }));
 }
 
-/** The journal's only writer: appends one balanced entry and updates the monthly balances. Needs the company lock. */
+/** The journal's only writer: appends one balanced entry and updates the daily and monthly balances. Needs the company lock. */
 export async function postJournalEntry(
   client,
   { companyId, date, source, transactionId, invoiceId, reversedEntryId, lines },
@@ -39,7 +39,12 @@ export async function postJournalEntry(
       SELECT entry.id, entry.company_id, entry.date, account, treatment, sum(amount)
       FROM entry, json_to_recordset(${JSON.stringify(nonZeroLines)}) AS line (account text, treatment text, amount numeric)
       GROUP BY entry.id, entry.company_id, entry.date, account, treatment
-      RETURNING company_id, account, treatment, amount
+      RETURNING company_id, date, account, treatment, amount
+    ), daily_balances AS (
+      INSERT INTO journal_daily_balances (company_id, date, account, treatment, amount)
+      SELECT company_id, date, account, treatment, amount FROM inserted_lines
+      ON CONFLICT (company_id, date, account, treatment)
+      DO UPDATE SET amount = journal_daily_balances.amount + excluded.amount
     )
     INSERT INTO journal_balances (company_id, month, account, treatment, amount)
     SELECT company_id, ${getMonthStart(date)}, account, treatment, amount FROM inserted_lines
