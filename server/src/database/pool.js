@@ -5,6 +5,9 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const BEGIN_STATEMENT =
   "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '60s'";
 
+// Starting parallel workers or the JIT compiler takes longer than any query of a request should.
+const PLANNER_OPTIONS = '-c max_parallel_workers_per_gather=0 -c jit=off';
+
 const types = new pg.TypeOverrides();
 // pg would otherwise parse a calendar date as local midnight.
 types.setTypeParser(pg.types.builtins.DATE, date => date);
@@ -14,6 +17,7 @@ export function createPool(databaseUrl, logger) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: 16,
+    options: PLANNER_OPTIONS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,

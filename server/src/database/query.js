@@ -16,9 +16,13 @@ export async function queryRows(database, { text, values }) {
     rowMode: 'array',
   });
   const keys = fields.map(field => toCamelCase(field.name));
-  return rows.map(row =>
-    Object.fromEntries(keys.map((key, index) => [key, row[index]])),
-  );
+  return rows.map(row => {
+    const record = {};
+    keys.forEach((key, index) => {
+      record[key] = row[index];
+    });
+    return record;
+  });
 }
 
 /** Returns the first row, or undefined. */

@@ -32,7 +32,7 @@ export function findTransaction(
 /** Matches the description and the counterparty, and the exact amount when `search` is a number. */
 function buildSearchCondition(search) {
   const { value: amount } = parseDecimal(search);
-  return sql`(search_text ILIKE ${buildSearchPattern(search)} ${amount ? sql`OR amount = ${amount}` : empty})`;
+  return sql`(search_text LIKE lower(${buildSearchPattern(search)}) ${amount ? sql`OR amount = ${amount}` : empty})`;
 }
 
 export async function listTransactions(

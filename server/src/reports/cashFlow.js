@@ -4,8 +4,10 @@ import { periodSchema } from '@marsa/domain/periods';
 import { LEDGER_CATEGORIES } from '@marsa/domain/transactions';
 import { requireValidInput } from '../http/contract.js';
 import { ACCOUNTS } from '../ledger/accounts.js';
-import { listAccountTotals } from '../ledger/balances.js';
-import { listMonthlyCashTotals } from './queries.js';
+import {
+  listAccountTotals,
+  listMonthlyCashTotals,
+} from '../ledger/balances.js';
 import { sumDebits, sumRows } from './sums.js';
 
 function summarizeCashFlow(totals) {

@@ -4,21 +4,6 @@ import { buildPage, isIntegerKey, parseCursor } from '../http/pagination.js';
 
 const IS_UNPAID = sql`settlement_status IN ('sent', 'partially_paid')`;
 
-export function listMonthlyCashTotals(
-  database,
-  companyId,
-  { startDate, endDate },
-) {
-  return queryRows(
-    database,
-    sql`
-    SELECT date_trunc('month', date::timestamp)::date AS month, direction, ledger_category AS category, sum(amount) AS amount
-    FROM daily_cash_totals
-    WHERE company_id = ${companyId} AND date BETWEEN ${startDate} AND ${endDate}
-    GROUP BY month, direction, ledger_category`,
-  );
-}
-
 function buildDueDateCondition({ startDate, endDate }) {
   return sql`
     ${startDate ? sql`AND due_date >= ${startDate}` : empty}

@@ -19,10 +19,12 @@ function summarizeProfit(movements) {
 
 export async function getProfitAndLoss({ pool }, companyId, query) {
   const { startDate, endDate } = requireValidInput(periodSchema, query);
-  const movements = await listMonthlyMovements(pool, companyId, {
-    startDate,
-    endDate,
-  });
+  const movements = await listMonthlyMovements(
+    pool,
+    companyId,
+    { startDate, endDate },
+    ACCOUNT_GROUPS.retained_profit,
+  );
   return {
     startDate,
     endDate,

@@ -11,9 +11,8 @@ import {
 } from '@marsa/domain/taxEstimate';
 import { COST_CATEGORIES } from '@marsa/domain/transactions';
 import { ACCOUNTS, TREATMENTS } from '../ledger/accounts.js';
-import { listMonthlyMovements } from '../ledger/balances.js';
+import { listTotalsByPeriod } from '../ledger/balances.js';
 import { planPeriods } from './periods.js';
-import { filterMovements } from './vatSegments.js';
 
 export const sumMovements = (movements, isIncluded) =>
   sumAmounts(movements.filter(isIncluded).map(row => row.amount));
@@ -39,15 +38,16 @@ function summarizeMovements(movements) {
 
 /** Returns the current estimate of each corporate tax period. Losses and the relief limit carry over from one period to the next. */
 export async function listEstimates({ database, company, periods }) {
-  const movements = await listMonthlyMovements(database, company.id, {
-    startDate: periods[0].start,
-    endDate: periods.at(-1).end,
-  });
+  const movementsByPeriod = await listTotalsByPeriod(
+    database,
+    company.id,
+    periods,
+  );
   const estimates = [];
   let carriedLosses = ZERO_AMOUNT;
   let hasEarlierRevenueAboveLimit = false;
-  for (const period of periods) {
-    const books = summarizeMovements(filterMovements(movements, period));
+  for (const [index, period] of periods.entries()) {
+    const books = summarizeMovements(movementsByPeriod[index]);
     hasEarlierRevenueAboveLimit ||= period.hasEarlierRevenueAboveLimit;
     const estimate = estimateCorporateTax({
       ...books,

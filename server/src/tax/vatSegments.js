@@ -1,4 +1,4 @@
-import { addDays, getMonthStart } from '@marsa/domain/dates';
+import { addDays } from '@marsa/domain/dates';
 import { negateAmount } from '@marsa/domain/money';
 import {
   isNilVatTotals,
@@ -10,7 +10,7 @@ import { ACCOUNTS, TREATMENTS } from '../ledger/accounts.js';
 import {
   EARLIEST_DATE,
   listAccountTotals,
-  listMonthlyMovements,
+  listTotalsByPeriod,
 } from '../ledger/balances.js';
 import { listCoverageBySource } from './coverageQueries.js';
 import { canConfirmFigures } from './periods.js';
@@ -29,31 +29,25 @@ export const PRE_REGISTRATION_TREATMENTS = [
 
 function toVatTotals({ account, treatment, amount }) {
   const isVatLine = account === ACCOUNTS.vat;
-  const credit = negateAmount(amount);
   switch (treatment) {
     case TREATMENTS.standardSale:
       return isVatLine
-        ? { standardSalesVat: credit }
-        : { standardSalesNet: credit };
+        ? { standardSalesVat: negateAmount(amount) }
+        : { standardSalesNet: negateAmount(amount) };
     case TREATMENTS.zeroRated:
-      return { zeroRatedNet: credit };
+      return { zeroRatedNet: negateAmount(amount) };
     case TREATMENTS.exempt:
-      return { exemptNet: credit };
+      return { exemptNet: negateAmount(amount) };
     case TREATMENTS.reverseCharge:
       return { reverseChargeNet: amount };
     case TREATMENTS.reverseChargeOutput:
-      return { reverseChargeVat: credit };
+      return { reverseChargeVat: negateAmount(amount) };
     case TREATMENTS.standardPurchase:
       return isVatLine ? { purchasesVat: amount } : { purchasesNet: amount };
     default:
       return null;
   }
 }
-
-export const filterMovements = (movements, { start, end }) =>
-  movements.filter(
-    ({ month }) => month >= getMonthStart(start) && month <= end,
-  );
 
 /** Returns the day after the previous period. It is before `period.start` only for the first period of a registration. */
 export function getCoverageStart(periods, period) {
@@ -74,26 +68,28 @@ export function listRegistrations(periods) {
   return registrations;
 }
 
+/** Returns one array of account totals per period. */
 async function listVatMovements(database, companyId, periods) {
-  const movements = [];
+  const movementsByPeriod = [];
   for (const { coverageStart, start, end } of listRegistrations(periods)) {
     const earlierTotals = await listAccountTotals(database, companyId, {
       startDate: coverageStart,
       endDate: addDays(start, -1),
     });
-    movements.push(
-      ...(await listMonthlyMovements(database, companyId, {
-        startDate: start,
-        endDate: end,
-      })),
-      ...earlierTotals
-        .filter(({ treatment }) =>
-          PRE_REGISTRATION_TREATMENTS.includes(treatment),
-        )
-        .map(row => ({ ...row, month: getMonthStart(start) })),
+    const preRegistrationTotals = earlierTotals.filter(({ treatment }) =>
+      PRE_REGISTRATION_TREATMENTS.includes(treatment),
+    );
+    const [firstTotals, ...laterTotals] = await listTotalsByPeriod(
+      database,
+      companyId,
+      periods.filter(period => period.start >= start && period.end <= end),
+    );
+    movementsByPeriod.push(
+      [...firstTotals, ...preRegistrationTotals],
+      ...laterTotals,
     );
   }
-  return movements;
+  return movementsByPeriod;
 }
 
 /** After a deregistration no later return may be left, and then any late entry needs a disclosure. */
@@ -115,15 +111,19 @@ export async function listUnreportedSegments(
   { database, company, periods },
   ignoredReturnId,
 ) {
-  const movements = await listVatMovements(database, company.id, periods);
+  const movementsByPeriod = await listVatMovements(
+    database,
+    company.id,
+    periods,
+  );
   const coverageRows = await listCoverageBySource(
     database,
     company.id,
     ignoredReturnId,
   );
-  return periods.map(period => {
+  return periods.map((period, index) => {
     const coverage = coverageRows.find(row => row.sourcePeriodId === period.id);
-    const periodMovements = filterMovements(movements, period);
+    const periodMovements = movementsByPeriod[index];
     const totals = subtractVatTotals(
       sumVatTotals(periodMovements.map(toVatTotals).filter(Boolean)),
       sumVatTotals(coverage?.reportedTotals ?? []),
