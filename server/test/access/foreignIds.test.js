@@ -90,11 +90,11 @@ describe("a reference to another company's record", () => {
 });
 
 describe('a client-chosen id that another company has used', () => {
-  // A receipt's id is compared within its transaction only, and a notification's id creates nothing.
+  // The id of a receipt or stage change is compared within its parent only; a notification's creates nothing.
   const creatingOperations = operations.filter(
     ({ method, path, bodySchema }) =>
       method === 'post' &&
-      !/\/(receipt|notifications\/read)$/.test(path) &&
+      !/\/(receipt|stage|notifications\/read)$/.test(path) &&
       listFieldPaths(undefined, bodySchema).some(
         fieldPath => fieldPath.join() === 'id',
       ),
