@@ -1,5 +1,5 @@
 import { createI18n } from '../../src/i18n';
-import { isolateLatinText } from '../../src/utils/bidi';
+import { formatRtlText, isolateLatinText } from '../../src/utils/bidi';
 
 test.each(['Falcon L.L.C.', '7 Seas', 'Creek (Dubai)'])('isolates %s', text => {
   expect(isolateLatinText(text)).toBe(`\u2066${text}\u2069`);
@@ -25,5 +25,11 @@ test('inserts a name into an English sentence unchanged', async () => {
 
   expect(i18n.t('closeAccount.confirmHint', { email: "<O'Neil> & Co." })).toBe(
     "Type <O'Neil> & Co. to confirm",
+  );
+});
+
+test('keeps a Latin name apart from the date that follows it', () => {
+  expect(formatRtlText('Falcon L.L.C. · 6 يناير')).toBe(
+    '\u2066Falcon L.L.C.\u2069\u200F · 6 يناير',
   );
 });

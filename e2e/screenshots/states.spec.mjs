@@ -4,6 +4,7 @@ import {
   showScreen,
 } from '../support/screenTable.mjs';
 import { test } from '../support/screenshotFixtures.mjs';
+import { waitUntilDrawn } from '../support/waitUntilDrawn.mjs';
 
 /** Holds or fails every request except those for the user and the company, without which no screen opens. */
 function interceptRequests(phone, state) {
@@ -49,6 +50,9 @@ for (const role of ['owner', 'advisor']) {
     await openWithCompany(phone, actor);
     for (const screen of [...dataScreens, ...formScreens]) {
       await showScreen(phone, t, screen);
+      if (screen.name === 'file') {
+        await waitUntilDrawn(phone.page);
+      }
       await capture(`states/${screen.name}-filled`);
       await phone.page.context().setOffline(true);
       await phone.getText(t('sync.offline')).waitFor();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 import { colors } from '../styles/colors';
 import { getTextStyle } from '../styles/typography';
-import { hasArabicLetters, isolateLatinText } from '../utils/bidi';
+import { formatRtlText, hasArabicLetters } from '../utils/bidi';
 
 const MAX_FONT_SCALE = 1.6;
 
@@ -31,7 +31,7 @@ export default function AppText({
         style,
       ]}
     >
-      {isString && i18n.dir() === 'rtl' ? isolateLatinText(children) : children}
+      {isString && i18n.dir() === 'rtl' ? formatRtlText(children) : children}
     </Text>
   );
 }

@@ -6,6 +6,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+import WrappingRow from './WrappingRow';
 
 /** A row of a list card. A pressable row ends in a chevron unless `trailing` replaces it. */
 export default function ListRow({
@@ -28,7 +29,7 @@ export default function ListRow({
       style={[layout.row, styles.row]}
     >
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View style={layout.fill}>
+      <WrappingRow trailing={trailing} style={layout.fill}>
         <AppText weight="bold">{title}</AppText>
         {subtitle ? (
           <AppText
@@ -40,11 +41,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         ) : null}
-      </View>
-      {trailing === undefined && onPress ? (
+      </WrappingRow>
+      {trailing === undefined && onPress && (
         <Icon name="chevron-right" color={colors.textSecondary} />
-      ) : (
-        trailing
       )}
     </Container>
   );

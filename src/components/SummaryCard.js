@@ -18,7 +18,11 @@ export default function SummaryCard({
     <Card {...props} style={styles.card}>
       <View>
         <View style={layout.spreadRow}>
-          <AppText variant="caption" color={colors.inverseTextSecondary}>
+          <AppText
+            variant="caption"
+            color={colors.inverseTextSecondary}
+            style={styles.label}
+          >
             {label}
           </AppText>
           {badge}
@@ -31,6 +35,7 @@ export default function SummaryCard({
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
   card: {
     gap: spacing.sm,
     padding: spacing.lg,

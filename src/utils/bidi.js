@@ -13,3 +13,13 @@ export function isolateLatinText(text) {
     ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`
     : text;
 }
+
+/** Prepares `text` for a right-to-left line. In "Acme · 6 يناير", the name would otherwise capture the day. */
+export function formatRtlText(text) {
+  return hasArabicLetters(text)
+    ? text
+        .split(/\u200F? · /)
+        .map(isolateLatinText)
+        .join('\u200F · ')
+    : isolateLatinText(text);
+}

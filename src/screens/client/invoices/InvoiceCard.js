@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import WrappingRow from '../../../components/WrappingRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { useInvoice } from '../../../hooks/useInvoices';
 import { useIsOwner } from '../../../hooks/useSession';
@@ -53,12 +54,15 @@ function InvoiceCard({ invoice }) {
       onPress={() => navigation.push(screenName, { invoiceId: invoice.id })}
       style={styles.card}
     >
-      <View style={layout.fieldRow}>
-        <AppText weight="bold" numberOfLines={2} style={layout.fill}>
+      <WrappingRow
+        trailing={
+          <AppText weight="bold">{format.formatMoney(invoice.total)}</AppText>
+        }
+      >
+        <AppText weight="bold" numberOfLines={2}>
           {invoice.customerName}
         </AppText>
-        <AppText weight="bold">{format.formatMoney(invoice.total)}</AppText>
-      </View>
+      </WrappingRow>
       <View style={layout.row}>
         <AppText variant="caption" secondary style={layout.fill}>
           {invoice.number ?? t('invoices.statuses.draft')} ·{' '}

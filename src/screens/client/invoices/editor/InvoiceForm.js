@@ -48,6 +48,7 @@ export default function InvoiceForm({ draft, latestDraft, onReload }) {
         label={t('invoices.saveDraft')}
         isLoading={isRunning('save')}
         onPress={() => form.submit({ action: 'save' })}
+        style={layout.fill}
       />
       <Button
         icon="send-outline"
