@@ -6,24 +6,27 @@ import {
 import { test } from '../support/screenshotFixtures.mjs';
 import { waitUntilDrawn } from '../support/waitUntilDrawn.mjs';
 
-/** Holds or fails every request except those for the user and the company, without which no screen opens. */
+/** Holds, fails or cuts every request except those for the user and the company, without which no screen opens. */
 function interceptRequests(phone, state) {
-  return phone.page.addInitScript(isLoading => {
+  return phone.page.addInitScript(outcome => {
     const sendRequest = window.fetch;
     window.fetch = async (request, options) => {
       if (/\/api\/(me|companies\/[\w-]+)$/.test(request.url ?? request)) {
         return sendRequest(request, options);
       }
+      if (outcome === 'offline-uncached') {
+        throw new TypeError('Failed to fetch');
+      }
       // A held request ignores its abort signal, so that it outlasts the app's timeout.
-      return isLoading
+      return outcome === 'loading'
         ? new Promise(() => {})
         : Response.json({ code: 'internal_error' }, { status: 500 });
     };
-  }, state === 'loading');
+  }, state);
 }
 
 for (const role of ['owner', 'advisor']) {
-  for (const state of ['loading', 'error']) {
+  for (const state of ['loading', 'error', 'offline-uncached']) {
     test(`${role}: ${state}`, async ({ phone, backend, t, capture }) => {
       const { actor, dataScreens } = await loadScreenTable(backend, role);
       await interceptRequests(phone, state);
@@ -66,6 +69,12 @@ for (const role of ['owner', 'advisor']) {
     const owner = await backend.createOwner();
     // A second advisor would be assigned other tests' companies, so the seeded one gets empty lists.
     if (role === 'advisor') {
+      await phone.page.route('**/api/advisor/queue-counts*', async route => {
+        const counts = await (await route.fetch()).json();
+        await route.fulfill({
+          json: Object.fromEntries(Object.keys(counts).map(name => [name, 0])),
+        });
+      });
       await phone.page.route(
         /\/api\/(advisor\/(cases|threads|slots)|companies)(\?|$)/,
         route => route.fulfill({ json: { items: [], nextCursor: null } }),

@@ -19,6 +19,7 @@ async function findRecords(owner) {
         item => item.type === 'visa' && item.stage !== 'completed',
       )
     ).id,
+    threadId: (await findItem('/threads')).id,
     customerId: (await findItem('/customers')).id,
     draftId: (await findItem('/invoices?status=draft')).id,
     invoiceId: (await findItem('/invoices?status=overdue')).id,
@@ -44,6 +45,7 @@ function listDataScreens(role, records, currentDate) {
   const {
     caseId,
     customerId,
+    threadId,
     draftId,
     invoiceId,
     taxPeriodId,
@@ -111,7 +113,7 @@ function listDataScreens(role, records, currentDate) {
       },
       { name: 'case', routes: getStack('CaseDetail', { caseId }) },
       { name: 'booking', routes: getStack('BookAppointment', { caseId }) },
-      { name: 'thread', routes: getStack('Thread'), hasEmptyState },
+      { name: 'thread', routes: getStack('Thread', { threadId }) },
       { name: 'customers', routes: getStack('Customers'), hasEmptyState },
       { name: 'customer', routes: getStack('CustomerDetail', { customerId }) },
       { name: 'invoice', routes: getStack('InvoiceDetail', { invoiceId }) },
@@ -165,6 +167,7 @@ function listDataScreens(role, records, currentDate) {
         routes: getStack('ClientInvoices'),
         hasEmptyState,
       },
+      { name: 'client-thread', routes: getStack('Thread', { threadId }) },
       { name: 'client-case', routes: getStack('CaseDetail', { caseId }) },
     ],
   }[role];
@@ -176,6 +179,7 @@ function listFormScreens(role, { caseId, invoiceId }, currentDate) {
   const invoice = getStack('InvoiceDetail', { invoiceId });
   return {
     owner: [
+      { name: 'new-thread', routes: getStack('Thread') },
       { name: 'account', routes: account },
       {
         name: 'language-sheet',

@@ -18,7 +18,7 @@ export default function PagedList({
   ...props
 }) {
   const { t } = useTranslation();
-  const refreshProps = useRefresh(list.refetch);
+  const refreshProps = useRefresh();
 
   function renderFooter() {
     if (list.isFetchNextPageError) {

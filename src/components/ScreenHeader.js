@@ -6,7 +6,7 @@ import { spacing } from '../styles/spacing';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-/** A root screen has a large title and no back button. */
+/** A root screen has a large title and no back button. The title keeps its size, as in the system's navigation bars. */
 export default function ScreenHeader({
   title,
   subtitle,
@@ -34,6 +34,7 @@ export default function ScreenHeader({
           role="heading"
           variant={hasBackButton ? 'heading' : 'title'}
           numberOfLines={2}
+          maxFontSizeMultiplier={1}
         >
           {title}
         </AppText>

@@ -1,14 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { RefreshControl, ScrollView } from 'react-native';
 import { useRefresh } from '../hooks/useRefresh';
 import { layout } from '../styles/layout';
 
 /** The padded body of a screen that shows server data. A pull refetches what is on screen. */
 export default function ScrollContent({ children }) {
-  const queryClient = useQueryClient();
-  const refreshProps = useRefresh(() =>
-    queryClient.refetchQueries({ type: 'active' }),
-  );
+  const refreshProps = useRefresh();
   return (
     <ScrollView
       refreshControl={<RefreshControl {...refreshProps} />}

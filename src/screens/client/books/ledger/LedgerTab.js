@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../../components/EmptyState';
 import FloatingButton from '../../../../components/FloatingButton';
-import { useRefresh } from '../../../../hooks/useRefresh';
 import { useCashPosition } from '../../../../hooks/useReports';
 import { useIsOwner } from '../../../../hooks/useSession';
 import { useSheet } from '../../../../hooks/useSheet';
@@ -19,9 +18,6 @@ export default function LedgerTab({ ledgerFilter }) {
   const transactions = useTransactions(ledgerFilter.query);
   const cashPosition = useCashPosition();
   const openingBalanceSheet = useSheet();
-  const refreshProps = useRefresh(() =>
-    Promise.all([transactions.refetch(), cashPosition.refetch()]),
-  );
   const hasNoMatches =
     ledgerFilter.isActive && transactions.items?.length === 0;
   const isLedgerEmpty =
@@ -63,12 +59,7 @@ export default function LedgerTab({ ledgerFilter }) {
 
   return (
     <>
-      <TransactionList
-        list={transactions}
-        header={header}
-        empty={empty}
-        {...refreshProps}
-      />
+      <TransactionList list={transactions} header={header} empty={empty} />
       {isOwner && !hasNoMatches && (
         <FloatingButton
           label={t('books.addTransaction')}
