@@ -6,6 +6,7 @@ import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Section from '../../../components/Section';
 import Touchable from '../../../components/Touchable';
+import WrappingRow from '../../../components/WrappingRow';
 import { useFormat } from '../../../hooks/useFormat';
 import { colors, tones } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
@@ -54,17 +55,21 @@ function BoxRow({ taxPeriodId, boxNumber, box }) {
           {boxNumber}
         </AppText>
       </View>
-      <View style={layout.fill}>
+      <WrappingRow
+        style={layout.fill}
+        trailing={
+          <AppText weight={hasEntries ? 'bold' : 'black'}>
+            {formatAmount(box.vat)}
+          </AppText>
+        }
+      >
         <AppText weight={weight}>{title}</AppText>
         {netText && (
           <AppText variant="caption" secondary>
             {netText}
           </AppText>
         )}
-      </View>
-      <AppText weight={hasEntries ? 'bold' : 'black'}>
-        {formatAmount(box.vat)}
-      </AppText>
+      </WrappingRow>
       <View style={styles.chevron}>
         {hasEntries && (
           <Icon
