@@ -60,7 +60,7 @@ test('deletes the file of a replaced receipt', async () => {
 
   await assert.rejects(
     server.dependencies.fileStore.read(transaction.attachmentKey),
-    { code: 'ENOENT' },
+    error => error.cause.code === 'ENOENT',
   );
 });
 
