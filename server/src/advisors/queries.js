@@ -1,3 +1,4 @@
+import { normalizeDigits } from '@marsa/domain/input';
 import {
   CASE_COLUMNS,
   IS_OPEN,
@@ -31,7 +32,7 @@ function buildSearchCondition(search) {
   const pattern = buildSearchPattern(search);
   return sql`AND (
     legal_name ILIKE ${pattern}
-    OR 'C-' || number ILIKE ${pattern}
+    OR 'C-' || number ILIKE ${normalizeDigits(pattern)}
     OR form_data -> 'tradeNames' ->> 0 ILIKE ${pattern}
     OR EXISTS (SELECT FROM people WHERE people.id = person_id AND full_name ILIKE ${pattern})
   )`;

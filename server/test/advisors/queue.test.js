@@ -93,6 +93,16 @@ test("finds a case by its person's name", async () => {
   ]);
 });
 
+test('finds a case by a number typed in Arabic digits', async () => {
+  const { owner, advisor } = await createParties(server);
+  const { number } = await createRenewalCase(owner);
+  const search = number.toLocaleString('ar-u-nu-arab', { useGrouping: false });
+
+  assert.deepEqual(await listCaseTypes(advisor, { search }), [
+    'licence_renewal',
+  ]);
+});
+
 test("counts the client's unread messages of a case", async () => {
   const { owner, advisor } = await createParties(server);
   const { id } = await createRenewalCase(owner);
