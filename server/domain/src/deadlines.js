@@ -28,7 +28,10 @@ export function isRenewalDue({ dueDate, caseId }, currentDate) {
   );
 }
 
-/** Returns the nearest of `deadlines`, which is sorted by date, always with the next tax date and the licence. */
+/**
+ * Returns the nearest of `deadlines`, which is sorted by date, always with the next tax date and the
+ * licence. A pending corporate tax registration is added, because a late one is fined.
+ */
 export function selectHomeDeadlines(deadlines) {
   const pinned = [
     deadlines.find(({ kind }) => TAX_KINDS.includes(kind)),
@@ -38,6 +41,9 @@ export function selectHomeDeadlines(deadlines) {
     .filter(deadline => !pinned.includes(deadline))
     .slice(0, HOME_ITEM_COUNT - pinned.length);
   return deadlines.filter(
-    deadline => pinned.includes(deadline) || nearest.includes(deadline),
+    deadline =>
+      pinned.includes(deadline) ||
+      nearest.includes(deadline) ||
+      deadline.kind === 'ct_registration',
   );
 }

@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
   },
   switcher: { flex: 1, minHeight: sizes.touchTarget },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
+  // A long name is cut at its own end, whatever the app's direction.
+  name: { flexShrink: 1, writingDirection: 'auto' },
 });

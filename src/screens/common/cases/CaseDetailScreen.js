@@ -41,7 +41,10 @@ function CaseDetail({ serviceCase }) {
     </>
   );
   const requestSection = (
-    <Section title={t(isOwner ? 'cases.request' : 'advisor.request')}>
+    <Section
+      title={t(isOwner ? 'cases.request' : 'advisor.request')}
+      note={t('cases.number', { number })}
+    >
       <RequestSummary serviceCase={serviceCase} />
     </Section>
   );

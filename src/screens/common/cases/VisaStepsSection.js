@@ -64,6 +64,9 @@ export default function VisaStepsSection({ serviceCase }) {
     return step === currentStep ? 'current' : 'upcoming';
   }
 
+  if (!isOpen && completedSteps.length === 0) {
+    return null;
+  }
   return (
     <Section
       title={t('cases.visaSteps.title')}
