@@ -110,7 +110,7 @@ test('returns null for a cancelled document picker', async () => {
 test('copies a content URI to an encoded file URI and keeps its name', async () => {
   expect(await pickDocument({})).toEqual({
     uri: expect.stringMatching(
-      /^file:\/\/\/cache\/temporary-files\/[\w-]+\/lease%2C%20final%20%232%20100%25\.pdf$/,
+      /^file:\/\/\/cache\/temporary-files\/[\w-]+\/lease%2C%20final%20%232%20100-\.pdf$/,
     ),
     name: 'lease, final #2 100%.pdf',
     mime: 'application/pdf',
@@ -140,4 +140,18 @@ test('rejects when the document cannot be copied', async () => {
   await expect(pickDocument({})).rejects.toMatchObject({
     code: 'file_unreadable',
   });
+});
+
+test('reports a HEIC photo that Android scaled and re-encoded as image/jpeg', async () => {
+  BlobUtil.contents.set('/cache/rn_image_picker_lib_temp_1.heic', 'photo');
+  launchImageLibrary.mockResolvedValue({
+    assets: [
+      {
+        uri: 'file:///cache/rn_image_picker_lib_temp_1.heic',
+        type: 'image/heic',
+      },
+    ],
+  });
+
+  expect(await pickPhoto()).toMatchObject({ mime: 'image/jpeg' });
 });

@@ -4,6 +4,7 @@ import { createUserServices } from '../../src/session/createUserServices';
 import {
   endSession,
   expireSession,
+  restoreSession,
   startSession,
 } from '../../src/session/thunks';
 import { createTestPlatform } from '../support/testPlatform';
@@ -95,4 +96,37 @@ test('signing out deletes the receipts that were waiting for upload', async () =
   await store.dispatch(endSession());
 
   expect(platform.files.remove).toHaveBeenCalledWith(RECEIPT);
+});
+
+test("a sign-in that cannot store its token does not reopen with the previous user's", async () => {
+  const { platform, store, signIn } = createDevice();
+  await signIn('layla');
+  jest
+    .spyOn(platform.tokenStore, 'setToken')
+    .mockRejectedValueOnce(new Error('E_CRYPTO_FAILED'));
+  await expect(
+    store.dispatch(startSession({ token: 'omar-token', user: { id: 'omar' } })),
+  ).rejects.toThrow('E_CRYPTO_FAILED');
+  const restartedStore = createStore(platform);
+
+  await restartedStore.dispatch(restoreSession());
+
+  expect(restartedStore.getState().session.token).toBeNull();
+});
+
+test('a stored session that is read late does not replace a newer one', async () => {
+  const { platform, store, signIn } = createDevice();
+  await signIn('layla');
+  let finishRead;
+  platform.tokenStore.getToken = () =>
+    new Promise(resolve => {
+      finishRead = resolve;
+    });
+  const restoration = store.dispatch(restoreSession());
+  await signIn('omar');
+
+  finishRead('token-0');
+  await restoration;
+
+  expect(store.getState().session.user.id).toBe('omar');
 });

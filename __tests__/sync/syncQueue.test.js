@@ -1,4 +1,5 @@
 import { ApiError, createOfflineError } from '../../src/api/client';
+import { getPendingRecord } from '../../src/sync/entries';
 import { createSyncQueue } from '../../src/sync/syncQueue';
 import { createMemoryStorage } from '../support/testPlatform';
 
@@ -232,4 +233,16 @@ test('a failed read at start does not overwrite the stored entries', async () =>
   await restarted.save({ id: 'b' });
 
   expect(restarted.entries.map(({ record }) => record.id)).toEqual(['a', 'b']);
+});
+
+test('a conflicting change keeps the version that its user saw', async () => {
+  const harness = createHarness();
+  await harness.save({ id: 'a', version: 1 });
+  harness.sendEntry.mockRejectedValueOnce(
+    createRefusal('version_conflict', 409),
+  );
+
+  await harness.reconnect();
+
+  expect(getPendingRecord(harness.entries[0]).version).toBe(1);
 });

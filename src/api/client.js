@@ -81,7 +81,7 @@ export function createApiClient({ baseUrl, files, getToken, onUnauthorized }) {
       return body;
     }
     // A late 401 for an earlier session must not end the current one.
-    if (status === 401 && token === getToken()) {
+    if (status === 401 && token && token === getToken()) {
       onUnauthorized();
     }
     // A proxy in front of a stopped server answers without one of the API's error codes.

@@ -13,6 +13,11 @@ export function createStore(platform, preloadedState) {
     },
     preloadedState,
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ thunk: { extraArgument: platform } }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: platform },
+        // These development checks warn by elapsed time, which on a busy machine says nothing about the state.
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity },
+      }),
   });
 }

@@ -18,27 +18,28 @@ const getActiveCompanyKey = user => getUserKey(user.id, 'activeCompanyId');
 /** Opens the stored session, if there is one, without the network. */
 export const restoreSession =
   () =>
-  async (dispatch, _getState, { tokenStore, storage }) => {
+  async (dispatch, getState, { tokenStore, storage }) => {
     const [token, user] = await Promise.all([
       tokenStore.getToken(),
       readJson(storage, USER_KEY),
     ]);
-    if (token && user) {
-      dispatch(
-        sessionStarted({
-          token,
-          user,
-          activeCompanyId: await storage.getItem(getActiveCompanyKey(user)),
-        }),
-      );
+    if (!token || !user) {
+      return;
+    }
+    const activeCompanyId = await storage.getItem(getActiveCompanyKey(user));
+    // A read that outlasted the start-up timeout must not replace a session that has started since.
+    if (!getState().session.token) {
+      dispatch(sessionStarted({ token, user, activeCompanyId }));
     }
   };
 
 export const startSession =
   ({ token, user }) =>
   async (dispatch, _getState, { tokenStore, storage }) => {
-    await writeJson(storage, USER_KEY, user);
+    // In this order, a failed write never leaves one user stored with another user's token.
+    await storage.removeItem(USER_KEY);
     await tokenStore.setToken(token);
+    await writeJson(storage, USER_KEY, user);
     dispatch(sessionStarted({ token, user }));
   };
 

@@ -26,6 +26,10 @@ export const isRecordGone = error => GONE_CODES.includes(error?.code);
 export const isChangedElsewhere = error =>
   isConflict(error) || isRecordGone(error);
 
+
+export const countRecords = entries =>
+  new Set(entries.map(({ record }) => record.id)).size;
+
 const isForSameRecord = (left, right) => left.record.id === right.record.id;
 
 /** Returns the version that the server gives the record when it applies `entry`. */
@@ -170,9 +174,13 @@ export function findNextEntry(entries) {
 
 /** Returns the record as screens show it while `entry` is in the queue. */
 export function getPendingRecord(entry) {
+  // After a conflict the next version is another device's, which a form must not claim to have seen.
+  const version = isConflict(entry.error)
+    ? entry.record.version
+    : getResultingVersion(entry);
   return {
     ...entry.record,
-    version: getResultingVersion(entry),
+    version,
     syncState: entry.error ? 'refused' : 'pending',
   };
 }

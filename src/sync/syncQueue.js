@@ -96,7 +96,8 @@ export function createSyncQueue({
 
   /**
    * Stores a change and, when online, waits for the server's answer.
-   * @returns {Promise<{ record?: object, isSynced: boolean }>} Rejects with the ApiError of a refusal.
+   * @returns {Promise<{ record?: object, isSynced: boolean }>} Rejects with the ApiError of a refusal,
+   *   whose `isQueued` says whether the queue kept the change.
    */
   async function submitChange(change) {
     const id = createUuid();
@@ -117,12 +118,13 @@ export function createSyncQueue({
       if (!outcome.error) {
         return { record: outcome.record, isSynced: true };
       }
-      if (!shouldKeepRefusedEntry(outcome.entry, outcome.error)) {
+      const isQueued = shouldKeepRefusedEntry(outcome.entry, outcome.error);
+      if (!isQueued) {
         await entryStore.update(current =>
           current.filter(other => other.id !== id),
         );
       }
-      throw outcome.error;
+      throw Object.assign(outcome.error, { isQueued });
     } finally {
       outcomeListeners.delete(id);
     }

@@ -29,11 +29,18 @@ async function prefetchList(queryClient, queryKey, requestPage) {
 }
 
 /** A list row lacks a draft's lines, without which the draft cannot be edited offline. */
-async function prefetchDrafts(queryClient, client, companyId, list) {
+async function prefetchDrafts(
+  { queryClient, client, signal },
+  companyId,
+  list,
+) {
   const drafts = list.pages
     .flatMap(page => page.items)
     .filter(({ status }) => status === 'draft');
   for (const { id, version } of drafts) {
+    if (signal.aborted) {
+      return;
+    }
     const queryKey = [...getCompanyKey(companyId), 'invoices', 'detail', id];
     const cachedDraft = queryClient.getQueryData(queryKey);
     if (!cachedDraft || cachedDraft.version < version) {
@@ -68,16 +75,24 @@ export function useOfflinePrefetch() {
         cursor => request(client, companyId, { cursor }),
       );
     }
-    return queryClient.getQueryCache().subscribe(({ action, query }) => {
-      const [, queryCompanyId, resource, kind] = query.queryKey;
-      if (
-        action?.type === 'success' &&
-        !action.manual &&
-        resource === 'invoices' &&
-        kind === 'list'
-      ) {
-        prefetchDrafts(queryClient, client, queryCompanyId, query.state.data);
-      }
-    });
+    const abortController = new AbortController();
+    const context = { queryClient, client, signal: abortController.signal };
+    const unsubscribe = queryClient
+      .getQueryCache()
+      .subscribe(({ action, query }) => {
+        const [, queryCompanyId, resource, kind] = query.queryKey;
+        if (
+          action?.type === 'success' &&
+          !action.manual &&
+          resource === 'invoices' &&
+          kind === 'list'
+        ) {
+          prefetchDrafts(context, queryCompanyId, query.state.data);
+        }
+      });
+    return () => {
+      unsubscribe();
+      abortController.abort();
+    };
   }, [client, companyId, isEnabled, queryClient]);
 }

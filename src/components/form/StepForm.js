@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useSheet } from '../../hooks/useSheet';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../styles/spacing';
 import AppText from '../AppText';
@@ -12,7 +13,9 @@ import ErrorNotice from '../ErrorNotice';
 import Notice from '../Notice';
 import Screen from '../Screen';
 import SegmentedProgress from '../SegmentedProgress';
+import EarlierAnswersSheet from './EarlierAnswersSheet';
 import FormBody from './FormBody';
+import { isEqualValue } from './repeatedRequest';
 import ReviewStep from './ReviewStep';
 import StepFormIntro from './StepFormIntro';
 import { useForm } from './useForm';
@@ -28,6 +31,7 @@ function LoadedStepForm({
   initialValues,
   savedProgress,
   onSubmit,
+  getStoredValues,
   onSuccess,
 }) {
   const { t } = useTranslation();
@@ -36,14 +40,30 @@ function LoadedStepForm({
   const [stepIndex, setStepIndex] = useState(progress?.stepIndex ?? 0);
   const [isEditingAnswer, setIsEditingAnswer] = useState(false);
   const [isResumed] = useState(Boolean(progress));
+  const earlierAnswersSheet = useSheet();
+
+  async function finishForm(result) {
+    await clearProgress();
+    onSuccess(result);
+  }
+
   const form = useForm({
     schema,
     initialValues: { ...initialValues, ...progress?.values },
-    onSubmit: values => onSubmit(values, requestId),
-    onSuccess: async result => {
-      await clearProgress();
-      onSuccess(result);
+    async onSubmit(values) {
+      const result = await onSubmit(values, requestId);
+      const storedValues = getStoredValues(result);
+      const unsavedSteps = steps.filter(({ fieldNames }) =>
+        fieldNames.some(
+          name => !isEqualValue(storedValues[name], values[name]),
+        ),
+      );
+      return { result, unsavedSteps };
     },
+    onSuccess: outcome =>
+      outcome.unsavedSteps.length > 0
+        ? earlierAnswersSheet.open(outcome)
+        : finishForm(outcome.result),
   });
   const step = steps[stepIndex];
   const stepCount = steps.length + 1;
@@ -144,6 +164,13 @@ function LoadedStepForm({
           />
         )}
       </FormBody>
+      {earlierAnswersSheet.isOpen && (
+        <EarlierAnswersSheet
+          unsavedSteps={earlierAnswersSheet.value.unsavedSteps}
+          onConfirm={() => finishForm(earlierAnswersSheet.value.result)}
+          onClose={earlierAnswersSheet.close}
+        />
+      )}
     </Screen>
   );
 }
@@ -154,7 +181,8 @@ function LoadedStepForm({
  *
  * A step is `{ textKey, fieldNames, Fields, summarize(t, values, format), getErrorText?(t, form) }`; a
  * `Summary` component replaces `summarize` when the answers need a query. `textKey` holds its `title`,
- * `description` and `label` strings. `onSubmit(values, requestId)` gets an id that stays the same across retries.
+ * `description` and `label` strings. `onSubmit(values, requestId)` gets an id that stays the same across retries,
+ * and `getStoredValues(result)` returns the values that the server holds under that id.
  */
 export default function StepForm({ progressName, intro, ...props }) {
   const savedProgress = useSavedProgress(progressName);

@@ -1,8 +1,12 @@
 import { parseInput } from '@marsa/domain/fields';
 import { useFormik } from 'formik';
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isTransientError } from '../../api/client';
 import { useAction } from '../../hooks/useAction';
+import { showErrorToast } from '../../utils/toast';
 import { createFieldRegistry } from './fieldRegistry';
+import { hasEarlierValue } from './repeatedRequest';
 
 /**
  * Formik with a schema of @marsa/domain. `errors` holds codes by field path, from the schema or from
@@ -17,11 +21,14 @@ export function useForm({
   initialValues,
   onSubmit,
   onSuccess,
+  onError,
 }) {
+  const { t } = useTranslation();
   const [fieldRegistry] = useState(createFieldRegistry);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const [intent, setIntent] = useState();
   const canLeaveRef = useRef(false);
+  const unansweredValuesRef = useRef([]);
   // Formik resets when `initialValues` changes identity; a refetch must never replace typed input.
   const [firstValues] = useState(initialValues);
   const formik = useFormik({
@@ -48,6 +55,18 @@ export function useForm({
     fieldRegistry.scrollToFirst(Object.keys(fieldErrors));
   }
 
+  /** Remembers the values of a request without an answer, which the server may have applied. */
+  async function sendValues(values, submittedIntent) {
+    try {
+      return await onSubmit(values, submittedIntent);
+    } catch (error) {
+      if (isTransientError(error)) {
+        unansweredValuesRef.current.push(values);
+      }
+      throw error;
+    }
+  }
+
   const submission = useAction(
     async submittedIntent => {
       const { values, fieldErrors } = parseInput(
@@ -60,11 +79,23 @@ export function useForm({
         return;
       }
       setIntent(submittedIntent);
-      const result = await onSubmit(values, submittedIntent);
+      const result = await sendValues(values, submittedIntent);
       canLeaveRef.current = true;
       await onSuccess?.(result, submittedIntent);
+      if (
+        unansweredValuesRef.current
+          .splice(0)
+          .some(earlierValues => hasEarlierValue(result, earlierValues, values))
+      ) {
+        showErrorToast(t('sync.earlierAttemptSaved'));
+      }
     },
-    { onError: error => showErrors(error.fields ?? {}) },
+    {
+      onError(error) {
+        showErrors(error.fields ?? {});
+        onError?.(error);
+      },
+    },
   );
 
   const errors = areErrorsVisible ? formik.errors : {};

@@ -19,9 +19,10 @@ export const toPath = uri =>
     KEPT_DIRECTORY,
   );
 
+/** Also replaces "%": on iOS, react-native-pdf decodes a path twice. */
 function toSafeName(fileName) {
   const [, stem, extension = ''] = fileName
-    .replace(/[/\\:]/g, '-')
+    .replace(/[/\\:%]/g, '-')
     .match(/^(.*?)(\.\w{1,8})?$/s);
   return `${[...stem].slice(0, MAX_STEM_LENGTH).join('')}${extension}`;
 }

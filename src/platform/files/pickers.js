@@ -29,6 +29,9 @@ const PHOTO_ERROR_CODES = {
 // The image picker on iOS, and some Android providers, report this unregistered type.
 const normalizeMime = mime => (mime === 'image/jpg' ? 'image/jpeg' : mime);
 
+// Android re-encodes every HEIC photo as JPEG, but reports one that it also scaled under its original type.
+const CONVERTED_PHOTO_MIMES = ['image/heic', 'image/heif'];
+
 /** Moves a picker's copy into the directory that signing out clears. */
 async function importFile(sourceUri, name, mime) {
   const path = await createTemporaryPath(name);
@@ -50,7 +53,10 @@ function importPhoto({ didCancel, errorCode, errorMessage, assets }) {
   const [{ uri, type }] = assets;
   // The picker's own file name is a random id.
   const name = `photo-${dayjs().format('YYYYMMDD-HHmmss')}.${type === 'image/png' ? 'png' : 'jpg'}`;
-  return importFile(uri, name, normalizeMime(type));
+  const mime = CONVERTED_PHOTO_MIMES.includes(type)
+    ? 'image/jpeg'
+    : normalizeMime(type);
+  return importFile(uri, name, mime);
 }
 
 export async function takePhoto() {

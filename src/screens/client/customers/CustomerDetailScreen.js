@@ -40,16 +40,15 @@ function CustomerProfile({ customer }) {
   );
 }
 
-/** `listedCustomer` is the tapped list row, which shows at once and without a network. */
 export default function CustomerDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const { customerId, listedCustomer } = route.params;
+  const { customerId } = route.params;
   const isOwner = useIsOwner();
   const query = useCustomer(customerId);
   const invoices = useInvoices({ customerId });
   const formSheet = useSheet();
   const deleteSheet = useSheet();
-  const customer = query.data ?? listedCustomer;
+  const customer = query.data;
   if (!customer) {
     return (
       <Screen title={t('customers.customer')}>

@@ -1,15 +1,18 @@
 import { customerSchema } from '@marsa/domain/customers';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import FormSheet from '../../../components/form/FormSheet';
 import TextField from '../../../components/form/TextField';
 import { useForm } from '../../../components/form/useForm';
+import { isQueuedConflict } from '../../../hooks/useConflictRedirect';
 import { useCustomerWrites } from '../../../hooks/useCustomers';
 import { showSavedToast } from '../../../utils/toast';
 
 /** Edits `customer`, or creates one from its prefilled fields when it has no id. */
 export default function CustomerFormSheet({ customer, onSaved, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { saveRecord } = useCustomerWrites();
   const form = useForm({
     schema: customerSchema,
@@ -24,6 +27,12 @@ export default function CustomerFormSheet({ customer, onSaved, onClose }) {
       showSavedToast(t, result, t('customers.saved'));
       onSaved?.(result.record);
       onClose();
+    },
+    onError: error => {
+      if (isQueuedConflict(error)) {
+        onClose();
+        navigation.navigate('PendingChanges');
+      }
     },
   });
   return (

@@ -35,7 +35,6 @@ export default function CustomersScreen({ navigation }) {
               onPress={() =>
                 navigation.navigate('CustomerDetail', {
                   customerId: customer.id,
-                  listedCustomer: customer,
                 })
               }
             />

@@ -7,7 +7,6 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import WrappingRow from '../../../components/WrappingRow';
 import { useFormat } from '../../../hooks/useFormat';
-import { useInvoice } from '../../../hooks/useInvoices';
 import { useIsOwner } from '../../../hooks/useSession';
 import { layout } from '../../../styles/layout';
 import { getCurrentDate } from '../../../utils/currentDate';
@@ -45,8 +44,6 @@ function InvoiceCard({ invoice }) {
   const format = useFormat();
   const navigation = useNavigation();
   const isDraft = invoice.status === 'draft';
-  // Caches a listed draft's lines, so that it can be edited offline.
-  useInvoice(isDraft ? invoice.id : undefined);
   const screenName =
     useIsOwner() && isDraft ? 'InvoiceEditor' : 'InvoiceDetail';
   return (

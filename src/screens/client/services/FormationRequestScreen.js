@@ -26,6 +26,7 @@ export default function FormationRequestScreen({ route }) {
       type={type}
       progressName={`formation:${type}`}
       onSubmit={submitSetup}
+      getStoredValues={({ setupCase }) => setupCase.formData}
       onSuccess={({ setupCase, company }) => {
         showToast(t('cases.submitted'));
         openCompany(company, [

@@ -66,6 +66,7 @@ export default function ServiceRequestScreen({ navigation, route }) {
         setHasSubmitted(true);
         return createCase.mutateAsync({ id, type, formData });
       }}
+      getStoredValues={serviceCase => serviceCase.formData}
       onSuccess={serviceCase => {
         showToast(t('cases.submitted'));
         openCase(serviceCase);

@@ -58,6 +58,10 @@ export default function PendingChangesScreen() {
     );
   }
 
+  const isDiscardUncertain = entries.some(
+    entry =>
+      entry.isAttempted && entry.record.id === discardSheet.value?.record.id,
+  );
   const pauseNotice = isOnline && isPaused && entries.length > 0 && (
     <Notice
       message={t('sync.paused')}
@@ -90,7 +94,11 @@ export default function PendingChangesScreen() {
         isDestructive
         icon="delete-outline"
         title={t('sync.discardTitle')}
-        message={t('sync.discardMessage')}
+        message={t(
+          isDiscardUncertain
+            ? 'sync.discardAttemptedMessage'
+            : 'sync.discardMessage',
+        )}
         confirmLabel={t('common.discard')}
         onConfirm={() => discardChange(discardSheet.value)}
         onClose={discardSheet.close}

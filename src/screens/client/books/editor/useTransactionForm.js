@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../../components/form/useForm';
 import { useCompany } from '../../../../hooks/useCompanies';
+import { useConflictRedirect } from '../../../../hooks/useConflictRedirect';
 import { getErrorText } from '../../../../utils/errorText';
 import { showSavedToast } from '../../../../utils/toast';
 import { useTransactionSaving } from './useTransactionSaving';
@@ -27,6 +28,7 @@ export function useTransactionForm(transaction) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saving = useTransactionSaving(transaction);
+  const redirectOnConflict = useConflictRedirect();
   const { vatAmount = '0' } = transaction;
 
   function closeEditor(result, message) {
@@ -51,6 +53,7 @@ export function useTransactionForm(transaction) {
         isReceiptRemoved,
       });
     },
+    onError: error => redirectOnConflict(error, form),
     onSuccess(result) {
       if (result.isReceiptRefused) {
         form.markSaved();

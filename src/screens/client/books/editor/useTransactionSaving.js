@@ -60,6 +60,10 @@ export function useTransactionSaving(transaction) {
       return result;
     } catch (error) {
       if (!error.savedRecord) {
+        // The next save keeps its own copy, and signing out deletes only the files of queue entries.
+        if (!error.isQueued && receiptFile !== values.receiptFile) {
+          await Promise.allSettled([files.remove(receiptFile)]);
+        }
         throw error;
       }
       setSavedState({
