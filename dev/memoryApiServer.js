@@ -128,6 +128,9 @@ export async function startMemoryApiServer({ printCode = console.log } = {}) {
       .writeHead(status, { 'Content-Type': 'application/json' })
       .end(JSON.stringify(body));
   }).listen(0, '127.0.0.1');
+  // The server shares its event loop with the test. After a long render it would close an idle
+  // connection just as the app reuses it, and the app would go offline.
+  httpServer.keepAliveTimeout = 0;
   await once(httpServer, 'listening');
 
   return {

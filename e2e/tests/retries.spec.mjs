@@ -26,18 +26,16 @@ async function openApp(phone, owner) {
 
 /** Presses `label`, lets its POST to `urlPattern` commit, and withholds the response until the app times out. */
 async function pressUntilTimeout(phone, label, urlPattern) {
-  const commit = Promise.withResolvers();
-  let isWithheld = false;
+  let isCommitted = false;
   await phone.page.route(urlPattern, async route => {
-    if (isWithheld || route.request().method() !== 'POST') {
+    if (isCommitted || route.request().method() !== 'POST') {
       await route.fallback();
-      return;
+    } else {
+      isCommitted = (await route.fetch()).ok();
     }
-    isWithheld = true;
-    commit.resolve(await route.fetch());
   });
   await phone.press(label);
-  expect((await commit.promise).ok()).toBe(true);
+  await expect.poll(() => isCommitted).toBe(true);
   await phone.page.clock.fastForward(REQUEST_TIMEOUT_MS);
   await expect(phone.getText(OFFLINE_TEXT)).toBeVisible();
 }
