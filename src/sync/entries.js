@@ -26,6 +26,9 @@ export const isRecordGone = error => GONE_CODES.includes(error?.code);
 export const isChangedElsewhere = error =>
   isConflict(error) || isRecordGone(error);
 
+/** The queue kept this refused save, and its user must choose between it and the server's record. */
+export const isQueuedConflict = error =>
+  error.isQueued && isChangedElsewhere(error);
 
 export const countRecords = entries =>
   new Set(entries.map(({ record }) => record.id)).size;

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
+// Above a proxy's usual 60 seconds. With Node's 5, a proxy reuses a closing connection and answers 502.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** Listens on `port`. `drain` refuses new connections and resolves when the running requests have ended. */
 export async function startHttpServer(app, port) {
@@ -15,6 +17,7 @@ export async function startHttpServer(app, port) {
     response.on('close', () => openResponses.delete(response));
     app(request, response);
   });
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(httpServer.listen(port), 'listening').catch(error => {
     throw new Error(
       `Cannot listen on port ${port} (${error.code}); check PORT.`,

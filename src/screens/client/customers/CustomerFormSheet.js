@@ -5,8 +5,8 @@ import { v4 as createUuid } from 'uuid';
 import FormSheet from '../../../components/form/FormSheet';
 import TextField from '../../../components/form/TextField';
 import { useForm } from '../../../components/form/useForm';
-import { isQueuedConflict } from '../../../hooks/useConflictRedirect';
 import { useCustomerWrites } from '../../../hooks/useCustomers';
+import { isQueuedConflict } from '../../../sync/entries';
 import { showSavedToast } from '../../../utils/toast';
 
 /** Edits `customer`, or creates one from its prefilled fields when it has no id. */

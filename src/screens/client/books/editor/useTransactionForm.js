@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useForm } from '../../../../components/form/useForm';
 import { useCompany } from '../../../../hooks/useCompanies';
-import { useConflictRedirect } from '../../../../hooks/useConflictRedirect';
+import { isQueuedConflict } from '../../../../sync/entries';
 import { getErrorText } from '../../../../utils/errorText';
 import { showSavedToast } from '../../../../utils/toast';
 import { useTransactionSaving } from './useTransactionSaving';
@@ -28,7 +28,6 @@ export function useTransactionForm(transaction) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saving = useTransactionSaving(transaction);
-  const redirectOnConflict = useConflictRedirect();
   const { vatAmount = '0' } = transaction;
 
   function closeEditor(result, message) {
@@ -53,7 +52,12 @@ export function useTransactionForm(transaction) {
         isReceiptRemoved,
       });
     },
-    onError: error => redirectOnConflict(error, form),
+    onError(error) {
+      if (isQueuedConflict(error)) {
+        form.canLeaveRef.current = true;
+        navigation.popTo('PendingChanges');
+      }
+    },
     onSuccess(result) {
       if (result.isReceiptRefused) {
         form.markSaved();

@@ -10,7 +10,6 @@ import { ApiError, createOfflineError } from '../../../../api/client';
 import { getInvoiceFile } from '../../../../api/invoices';
 import { useForm } from '../../../../components/form/useForm';
 import { useCompany } from '../../../../hooks/useCompanies';
-import { useConflictRedirect } from '../../../../hooks/useConflictRedirect';
 import { useDraftWrites, useSendInvoice } from '../../../../hooks/useInvoices';
 import { isChangedElsewhere } from '../../../../sync/entries';
 import { getCurrentDate } from '../../../../utils/currentDate';
@@ -42,7 +41,6 @@ export function useInvoiceForm(
   const activeCompany = useCompany();
   const { saveRecord } = useDraftWrites();
   const sendInvoice = useSendInvoice();
-  const redirectOnConflict = useConflictRedirect();
   const [savedDraft, setSavedDraft] = useState(draft.version ? draft : null);
 
   async function saveDraft(values) {
@@ -126,7 +124,6 @@ export function useInvoiceForm(
     onSubmit: (values, { action, company = activeCompany }) =>
       action === 'send' ? saveAndSend(values, company) : saveDraft(values),
     onSuccess: (result, { action }) => successHandlers[action](result),
-    onError: error => redirectOnConflict(error, form),
   });
 
   const shouldReload =
