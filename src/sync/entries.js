@@ -30,9 +30,6 @@ export const isChangedElsewhere = error =>
 export const isQueuedConflict = error =>
   error.isQueued && isChangedElsewhere(error);
 
-export const countRecords = entries =>
-  new Set(entries.map(({ record }) => record.id)).size;
-
 const isForSameRecord = (left, right) => left.record.id === right.record.id;
 
 /** Returns the version that the server gives the record when it applies `entry`. */
