@@ -41,3 +41,35 @@ test('offline changes', async ({ phone, backend, t, capture }) => {
   await expect(phone.getText(t('sync.emptyTitle'))).toBeVisible();
   await capture('changes-empty');
 });
+
+test('a request that was edited after a lost response', async ({
+  phone,
+  backend,
+  t,
+  capture,
+}) => {
+  await phone.open(await backend.createOwner());
+  await phone.openTab(t('services.title'));
+  await phone.pressText(t('services.types.licence_renewal.title'));
+  await phone.press(t('stepForm.start'));
+  await phone.press(t('common.continue'));
+  await phone.press(t('common.continue'));
+  await phone.page.route(
+    '**/cases',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await phone.press(t('stepForm.submit'));
+  await phone.getText(t('errors.offline')).waitFor();
+  await phone.press(t('common.previous'));
+  await phone.press(t('common.previous'));
+  await phone.fill(t('renewalForm.licenceNo'), 'IFZA-77001');
+  await phone.press(t('common.continue'));
+  await phone.press(t('common.continue'));
+  await phone.press(t('stepForm.submit'));
+  await phone.getText(t('sync.earlierAnswers.title')).waitFor();
+  await capture('request-earlier-answers');
+});

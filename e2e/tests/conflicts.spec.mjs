@@ -1,4 +1,8 @@
 import { createCustomer } from '../../server/test/support/invoices.js';
+import {
+  createTransaction,
+  putTransaction,
+} from '../../server/test/support/ledger.js';
 import { readBody } from '../support/backend.mjs';
 import { expect, test } from '../support/fixtures.mjs';
 
@@ -7,27 +11,23 @@ test('saving a transaction that was edited elsewhere opens the choice between bo
   backend,
 }) => {
   const owner = await backend.createOwner();
-  const values = {
-    direction: 'expense',
-    category: 'rent',
+  const transaction = await createTransaction(owner, {
     date: backend.currentDate,
     amount: '100.00',
-    taxTreatment: 'exempt',
-  };
-  const { id, version } = await readBody(owner.post('/transactions', values));
+  });
   await phone.open(owner);
   await phone.openTab('Books');
   await phone.press(/Rent.*100\.00/);
   await phone.fill('Amount, including any VAT', '300');
-  await readBody(
-    owner.put(`/transactions/${id}`, { ...values, version, amount: '200.00' }),
-  );
+  await readBody(putTransaction(owner, transaction, { amount: '200.00' }));
 
   await phone.press('Save');
   await phone.press('Keep mine');
 
   await expect(phone.getText('Everything is synced')).toBeVisible();
-  expect(await readBody(owner.get(`/transactions/${id}`))).toMatchObject({
+  expect(
+    await readBody(owner.get(`/transactions/${transaction.id}`)),
+  ).toMatchObject({
     amount: '300.00',
   });
 });
