@@ -12,6 +12,10 @@ export function roundAmount(value, decimalPlaces = 2) {
 }
 
 export function sumAmounts(amounts) {
+  // Most cells of a report or tax return have no amounts, and Decimal is slow even for zero.
+  if (amounts.length === 0) {
+    return ZERO_AMOUNT;
+  }
   return roundAmount(
     amounts.reduce((sum, amount) => sum.plus(amount), new Money(0)),
   );

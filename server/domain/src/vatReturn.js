@@ -30,7 +30,7 @@ const buildTotals = getAmount =>
 /** A missing amount counts as zero. */
 export const sumVatTotals = totalsList =>
   buildTotals(name =>
-    sumAmounts(totalsList.flatMap(totals => totals[name] ?? [])),
+    sumAmounts(totalsList.map(totals => totals[name]).filter(Boolean)),
   );
 
 export const subtractVatTotals = (minuend, subtrahend) =>

@@ -1,4 +1,4 @@
-import { buildValues, queryRow, sql } from '../database/query.js';
+import { buildValues, preparedSql, queryRow, sql } from '../database/query.js';
 
 const USER_COLUMNS = sql`users.id, auth_id, email, role, name, language, created_at`;
 
@@ -66,7 +66,7 @@ export async function insertSession(database, session) {
 export function findSessionUser(database, tokenHash, currentTime) {
   return queryRow(
     database,
-    sql`
+    preparedSql`
     SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE token_hash = ${tokenHash} AND expires_at > ${currentTime}`,
   );

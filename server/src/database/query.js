@@ -8,9 +8,25 @@ const toCamelCase = name =>
 const toSnakeCase = name =>
   name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
+const statementNamesByText = new Map();
+
+/**
+ * Like `sql`, but each connection keeps the statement and may reuse one plan for all values. Use it
+ * only where that plan suits a company of any size, such as a lookup by key, and never with
+ * `SELECT *`, which fails once a migration adds a column.
+ */
+export function preparedSql(strings, ...parameters) {
+  const { text, values } = sql(strings, ...parameters);
+  if (!statementNamesByText.has(text)) {
+    statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
+  }
+  return { name: statementNamesByText.get(text), text, values };
+}
+
 /** Returns the rows as objects with camelCase keys. */
-export async function queryRows(database, { text, values }) {
+export async function queryRows(database, { name, text, values }) {
   const { fields, rows } = await database.query({
+    name,
     text,
     values,
     rowMode: 'array',

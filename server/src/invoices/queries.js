@@ -5,6 +5,7 @@ import {
   buildSearchPattern,
   buildValues,
   empty,
+  preparedSql,
   queryRow,
   queryRows,
   sql,
@@ -25,7 +26,7 @@ const IS_UNPAID = sql`settlement_status IN ('sent', 'partially_paid')`;
 function findInvoiceWhere(database, condition) {
   return queryRow(
     database,
-    sql`
+    preparedSql`
     SELECT ${SUMMARY_COLUMNS}, supply_date, reference, note, void_date, voided_at, is_tax_invoice, supplier,
       coalesce(recipient, jsonb_build_object('name', name, 'email', email, 'trn', trn, 'address', address)) AS recipient,
       pay_token, pay_link_id, sent_at,

@@ -5,7 +5,7 @@ import {
   getMonthEnd,
   getMonthStart,
 } from '@marsa/domain/dates';
-import { empty, queryRows, sql } from '../database/query.js';
+import { empty, preparedSql, queryRows, sql } from '../database/query.js';
 
 export const EARLIEST_DATE = '1900-01-01';
 
@@ -53,7 +53,7 @@ function buildMovements(
 export function listMonthlyMovements(database, companyId, range, accounts) {
   return queryRows(
     database,
-    sql`
+    preparedSql`
     SELECT month, account, sum(amount) AS amount FROM ${buildMovements(JOURNAL_TABLES, companyId, range)}
     WHERE account = ANY(${accounts})
     GROUP BY month, account`,
@@ -64,7 +64,7 @@ export function listMonthlyMovements(database, companyId, range, accounts) {
 export function listAccountTotals(database, companyId, range) {
   return queryRows(
     database,
-    sql`
+    preparedSql`
     SELECT account, treatment, sum(amount) AS amount FROM ${buildMovements(JOURNAL_TABLES, companyId, range)}
     GROUP BY account, treatment`,
   );
@@ -79,7 +79,7 @@ export async function listTotalsByPeriod(database, companyId, periods) {
   const firstMonths = periods.map(({ start }) => getMonthStart(start));
   const rows = await queryRows(
     database,
-    sql`
+    preparedSql`
     SELECT width_bucket(month, ${firstMonths}::date[]) - 1 AS period_index, account, treatment, sum(amount) AS amount
     FROM ${buildMovements(JOURNAL_TABLES, companyId, range)}
     GROUP BY period_index, account, treatment`,
@@ -93,6 +93,6 @@ export async function listTotalsByPeriod(database, companyId, periods) {
 export function listMonthlyCashTotals(database, companyId, range) {
   return queryRows(
     database,
-    sql`SELECT month, direction, ledger_category AS category, amount FROM ${buildMovements(CASH_TABLES, companyId, range)}`,
+    preparedSql`SELECT month, direction, ledger_category AS category, amount FROM ${buildMovements(CASH_TABLES, companyId, range)}`,
   );
 }

@@ -1,6 +1,6 @@
 import { getMonthStart } from '@marsa/domain/dates';
 import { isZeroAmount, negateAmount, sumAmounts } from '@marsa/domain/money';
-import { queryRow, queryRows, sql } from '../database/query.js';
+import { preparedSql, queryRow, queryRows, sql } from '../database/query.js';
 import { TREATMENTS } from './accounts.js';
 
 export function createDebitLine(account, amount, treatment = TREATMENTS.none) {
@@ -29,7 +29,7 @@ export async function postJournalEntry(
   const nonZeroLines = lines.filter(line => !isZeroAmount(line.amount));
   await queryRow(
     client,
-    sql`
+    preparedSql`
     WITH entry AS (
       INSERT INTO journal_entries (company_id, date, source, transaction_id, invoice_id, reversed_entry_id)
       VALUES (${companyId}, ${date}, ${source}, ${transactionId}, ${invoiceId}, ${reversedEntryId})

@@ -1,10 +1,10 @@
-import { queryRow, queryRows, sql } from '../database/query.js';
+import { preparedSql, queryRow, queryRows, sql } from '../database/query.js';
 
 /** Returns, per source period, the totals that are reported and the line ids that are not, as if `ignoredReturnId` were not filed. */
 export function listCoverageBySource(database, companyId, ignoredReturnId) {
   return queryRows(
     database,
-    sql`
+    preparedSql`
     SELECT source_period_id, jsonb_agg(totals) AS reported_totals,
       coalesce(jsonb_agg(totals) FILTER (WHERE return_period_id IS NULL), '[]') AS disclosed_totals,
       '{(,)}'::int8multirange - range_agg(line_ids) AS unreported_line_ids

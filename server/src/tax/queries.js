@@ -1,6 +1,7 @@
 import {
   buildAssignments,
   buildValues,
+  preparedSql,
   queryRow,
   queryRows,
   sql,
@@ -94,7 +95,7 @@ export async function countClaimsWithoutReceipt(
 ) {
   const { count } = await queryRow(
     database,
-    sql`
+    preparedSql`
     SELECT count(*)::integer FROM (
       SELECT 1 FROM transactions
       WHERE company_id = ${companyId} AND date BETWEEN ${start} AND ${end}
