@@ -6,8 +6,12 @@ import BrowserPdfView from './BrowserPdfView';
 const TOKEN_KEY = 'preview:token';
 const DIRECTION_KEY = 'preview:direction';
 
+const deviceLanguage = navigator.language.startsWith('ar') ? 'ar' : 'en';
+
+/** As on a phone, the direction follows the device's language until the app sets one. */
 export const getLayoutDirection = () =>
-  localStorage.getItem(DIRECTION_KEY) ?? 'ltr';
+  localStorage.getItem(DIRECTION_KEY) ??
+  (deviceLanguage === 'ar' ? 'rtl' : 'ltr');
 
 function subscribeToConnectivity(listener) {
   const notify = () => listener(navigator.onLine);
@@ -23,7 +27,7 @@ function subscribeToConnectivity(listener) {
 /** @type {import('../../src/platform/PlatformContext').Platform} */
 export const browserPlatform = {
   apiUrl: `${location.origin}/api`,
-  deviceLanguage: navigator.language.startsWith('ar') ? 'ar' : 'en',
+  deviceLanguage,
   navigationRef: createNavigationContainerRef(),
   tokenStore: {
     getToken: async () => localStorage.getItem(TOKEN_KEY),

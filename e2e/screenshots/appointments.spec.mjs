@@ -34,11 +34,11 @@ test('advisor calendar', async ({ phone, backend, t, capture, locale }) => {
   const dayLabel = new RegExp(
     `^${formatUaeTime(slot.startsAt, language, 'dddd D MMMM')}`,
   );
-  await phone.press(dayLabel);
+  await phone.press(dayLabel, 'checkbox');
   await capture('calendar');
   await phone.press(t('slots.add'));
   await capture('calendar-publish');
-  await phone.press(dayLabel);
+  await phone.press(dayLabel, 'checkbox');
   await phone.press(t('slots.publish'));
   await capture('calendar-publish-invalid');
 });

@@ -1,3 +1,17 @@
+const DIRECTION_MARKS = '[\\u2066\\u2069\\u200E\\u200F]*';
+
+function buildTextPattern(text) {
+  const characterPatterns = [...text.trim().replace(/\s+/g, ' ')].map(
+    character =>
+      character === ' '
+        ? '\\s+'
+        : character.replace(/[.*+?^${}()|[\]\\]/, '\\$&'),
+  );
+  return new RegExp(
+    ['^\\s*', ...characterPatterns, '\\s*$'].join(DIRECTION_MARKS),
+  );
+}
+
 /** Drives the preview as a user: by role, label and visible text. The topmost match wins. */
 export class Phone {
   constructor(page) {
@@ -27,11 +41,10 @@ export class Phone {
     return this.page.getByRole(role, { name, exact: true }).last();
   }
 
-  /** Also matches Latin text that the Arabic interface has wrapped in bidi isolates. */
+  /** A string must match exactly, apart from the direction marks of the Arabic interface. */
   getText(text) {
     return this.page
-      .getByText(text, { exact: true })
-      .or(this.page.getByText(`\u2066${text}\u2069`, { exact: true }))
+      .getByText(typeof text === 'string' ? buildTextPattern(text) : text)
       .filter({ visible: true })
       .last();
   }

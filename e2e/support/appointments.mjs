@@ -8,7 +8,10 @@ export async function selectDate(phone, date) {
   ) {
     await phone.press('Next month');
   }
-  await phone.press(new RegExp(`^${formatDate(date, 'en', 'dddd D MMMM')}`));
+  await phone.press(
+    new RegExp(`^${formatDate(date, 'en', 'dddd D MMMM')}`),
+    'checkbox',
+  );
 }
 
 /** Publishes 15:00 and 15:30. All tests share one advisor, so each passes its own `dayOffset`. */

@@ -27,7 +27,8 @@ export default function CalendarDay({ date: { dateString, day } }) {
       aria-label={[formatDate(dateString, 'dddd D MMMM'), description]
         .filter(Boolean)
         .join(', ')}
-      accessibilityState={{ selected: isSelected }}
+      role="checkbox"
+      aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onSelect(dateString)}
       style={styles.target}
