@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { colors } from '../styles/colors';
 import { getTextStyle } from '../styles/typography';
 import { formatRtlText, hasArabicLetters } from '../utils/bidi';
@@ -18,6 +18,11 @@ export default function AppText({
 }) {
   const { i18n } = useTranslation();
   const isString = typeof children === 'string';
+  // A caller that sets its own direction, as for a chat message, needs no direction marks.
+  const isRtlText =
+    isString &&
+    i18n.dir() === 'rtl' &&
+    !StyleSheet.flatten(style)?.writingDirection;
   // Lato has no Arabic letters.
   const fontLanguage =
     isString && hasArabicLetters(children) ? 'ar' : i18n.language;
@@ -31,7 +36,7 @@ export default function AppText({
         style,
       ]}
     >
-      {isString && i18n.dir() === 'rtl' ? formatRtlText(children) : children}
+      {isRtlText ? formatRtlText(children) : children}
     </Text>
   );
 }
