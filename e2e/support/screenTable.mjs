@@ -153,6 +153,7 @@ function listDataScreens(role, records, currentDate) {
         name: 'tax-entries',
         routes: getStack('TaxEntries', { taxPeriodId, boxNumber: '9' }),
       },
+      { name: 'turnover-entries', routes: getStack('TurnoverEntries') },
       { name: 'file', routes: getStack('FilePreview', file) },
     ],
     advisor: [
