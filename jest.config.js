@@ -12,6 +12,8 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   globalSetup: './dev/writeApiContract.js',
   testTimeout: 60000,
+  // A worker that has rendered the app many times needs more than Jest's 500 ms to free its heap and exit.
+  workerIdleMemoryLimit: '300MB',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./__tests__/support/unmountAfterEach.js'],
   moduleNameMapper: {
