@@ -102,6 +102,7 @@ test('completed case', async ({ phone, backend, t, capture }) => {
 
 test("advisor's queue", async ({ phone, backend, t, capture }) => {
   await phone.open(await backend.getSeededAdvisor());
+  await phone.getText(/Elena Petrova/).waitFor();
   await capture('advisor-queue');
   await phone.openTab(t('advisor.queues.unassigned.title'));
   await capture('advisor-unassigned-empty');
@@ -115,7 +116,7 @@ test("advisor's queue", async ({ phone, backend, t, capture }) => {
 
 test("advisor's review", async ({ phone, backend, t, capture }) => {
   await phone.open(await backend.getSeededAdvisor());
-  await phone.pressText('Palm Studio FZCO · Sandline Labs');
+  await phone.pressText(/Palm Studio FZCO.+Sandline Labs/);
   await capture('advisor-case');
   await scrollTo(phone, t('caseDocuments.title'));
   await capture('advisor-case-documents');
@@ -131,7 +132,7 @@ test("advisor's review", async ({ phone, backend, t, capture }) => {
 
 test("advisor's result form", async ({ phone, backend, t, capture }) => {
   await phone.open(await backend.getSeededAdvisor());
-  await phone.pressText('Creek Logistics LLC · Elena Petrova');
+  await phone.pressText(/Elena Petrova/);
   await scrollTo(phone, t('cases.visaSteps.title'));
   await capture('advisor-visa-steps');
   await phone.press(t('advisor.moves.completed.action'));
