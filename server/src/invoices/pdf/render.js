@@ -2,22 +2,18 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
 const RENDER_TIMEOUT_MS = 60_000;
-// V8 collects garbage earlier in a smaller heap, which nearly halves the thread's memory.
-const RESOURCE_LIMITS = {
-  maxYoungGenerationSizeMb: 6,
-  maxOldGenerationSizeMb: 512,
-};
 
 let thread = null;
 let previousRender = Promise.resolve();
 
 function startThread() {
   // Without a listener, a failure between two renders would end the process.
-  return new Worker(new URL('renderThread.js', import.meta.url), {
-    resourceLimits: RESOURCE_LIMITS,
-  }).on('error', () => {
-    thread = null;
-  });
+  return new Worker(new URL('renderThread.js', import.meta.url)).on(
+    'error',
+    () => {
+      thread = null;
+    },
+  );
 }
 
 async function renderInThread(content, logo) {
