@@ -29,10 +29,16 @@ export function findTransaction(
   );
 }
 
+const hasTrigram = text => text.length >= 3 && /[\p{L}\p{N}]/u.test(text);
+
 /** Matches the description and the counterparty, and the exact amount when `search` is a number. */
 function buildSearchCondition(search) {
   const { value: amount } = parseDecimal(search);
-  return sql`(search_text LIKE lower(${buildSearchPattern(search)}) ${amount ? sql`OR amount = ${amount}` : empty})`;
+  // For text without a trigram, LIKE would read the whole trigram index, which holds every company.
+  const textCondition = hasTrigram(search)
+    ? sql`search_text LIKE lower(${buildSearchPattern(search)})`
+    : sql`strpos(search_text, lower(${search})) > 0`;
+  return sql`(${textCondition} ${amount ? sql`OR amount = ${amount}` : empty})`;
 }
 
 export async function listTransactions(
