@@ -115,6 +115,7 @@ test("rejects the deletion of an invoice payment's transaction", async () => {
 for (const [query, expectedDescriptions] of [
   [{ search: 'STUDIO' }, ['Studio rent']],
   [{ search: 'telecom' }, ['100% fibre']],
+  [{ search: 'UD' }, ['Studio rent']],
   [{ search: '%' }, ['100% fibre']],
   [{ search: '٦٬٣٠٠' }, ['Studio rent']],
   [{ category: 'rent' }, ['Studio rent']],
