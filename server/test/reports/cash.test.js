@@ -35,6 +35,19 @@ test('reports money in and out by month', async () => {
   ]);
 });
 
+test('counts only the days of a partial month that are in the period', async () => {
+  const owner = await server.createOwner();
+  await createTransaction(owner, { date: '2027-03-14', amount: '1' });
+  await createTransaction(owner, { date: '2027-03-15', amount: '20' });
+  await createTransaction(owner, { date: '2027-04-10', amount: '300' });
+  await createTransaction(owner, { date: '2027-05-15', amount: '4000' });
+  await createTransaction(owner, { date: '2027-05-16', amount: '50000' });
+
+  const { totalExpense } = await getCashFlow(owner, '2027-03-15', '2027-05-15');
+
+  assert.equal(totalExpense, '4320.00');
+});
+
 test('counts neither an edit nor a deletion as money in', async () => {
   const owner = await server.createOwner();
   await putTransaction(owner, await createTransaction(owner), {
