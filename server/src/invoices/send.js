@@ -8,10 +8,7 @@ import {
 import { ZERO_AMOUNT } from '@marsa/domain/money';
 import { runWithCompanyLock } from '../companies/lock.js';
 import { allocateDocumentNumber } from '../companies/queries.js';
-import {
-  createRuleError,
-  requireFound,
-} from '../http/errors.js';
+import { createRuleError, requireFound } from '../http/errors.js';
 import { requireCurrentVersion } from '../http/versioning.js';
 import { postJournalEntry } from '../ledger/journal.js';
 import { queueInvoiceEmail } from './emails/queue.js';
