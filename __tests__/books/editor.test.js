@@ -70,3 +70,33 @@ test('a transaction refused in the queue opens with the reason', async () => {
     ),
   ).toBeVisible();
 });
+
+test("an editor left open over a discarded conflict does not claim the other device's version", async () => {
+  const { server, platform } = await openRentEditor();
+  server.overrides.set('updateTransaction', () => [
+    409,
+    { code: 'version_conflict', fields: {} },
+  ]);
+  await act(async () => platform.connectivity.setOnline(false));
+  await press('Save');
+  await screen.findByText('Waiting to sync');
+  await press(/Studio rent/);
+  await screen.findByText('Edit transaction');
+  await act(async () => platform.connectivity.setOnline(true));
+  await press(/1 change needs your attention/);
+  await press('Discard');
+  await screen.findByText('Discard this change?');
+  await press('Discard');
+  await screen.findByText('Everything is synced');
+  await press('Go back');
+
+  await press('Save');
+
+  await waitFor(() =>
+    expect(
+      server.requests
+        .filter(({ operationId }) => operationId === 'updateTransaction')
+        .map(({ body }) => body.version),
+    ).toEqual([1, 1]),
+  );
+});

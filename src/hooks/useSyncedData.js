@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useContext, useMemo } from 'react';
+import { useContext, useEffect, useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { SyncQueueContext } from '../session/contexts';
 import {
@@ -7,7 +7,7 @@ import {
   findListedRecord,
   mergePendingEntries,
 } from '../sync/cache';
-import { getPendingRecord } from '../sync/entries';
+import { getPendingRecord, isConflict } from '../sync/entries';
 import { useCompanyList, useCompanyQuery } from './useCompanyData';
 import { useCompanyId } from './useSession';
 
@@ -99,13 +99,38 @@ export function useSyncedRecord(resource, request, recordId) {
 
 export const useSyncQueue = () => useContext(SyncQueueContext);
 
+/**
+ * Returns, by record id, the base version of each conflict seen while the caller is mounted. A form
+ * opened on a pending record holds a predicted version, which a conflict proves to be another device's.
+ */
+function useConflictVersions() {
+  const [conflictVersions] = useState(() => new Map());
+  const conflicts = useSelector(
+    state => state.sync.entries.filter(entry => isConflict(entry.error)),
+    shallowEqual,
+  );
+  useEffect(() => {
+    conflicts.forEach(({ record }) =>
+      conflictVersions.set(record.id, record.version),
+    );
+  }, [conflicts, conflictVersions]);
+  return conflictVersions;
+}
+
 /** A record without a `version` is created. Both functions resolve to `{ record, isSynced }`. */
 export function useSyncedWrites(resource) {
   const syncQueue = useSyncQueue();
   const companyId = useCompanyId();
+  const conflictVersions = useConflictVersions();
   return {
-    saveRecord: record =>
-      syncQueue.submitChange({ resource, companyId, record }),
+    saveRecord(record) {
+      const version = conflictVersions.get(record.id) ?? record.version;
+      return syncQueue.submitChange({
+        resource,
+        companyId,
+        record: { ...record, version },
+      });
+    },
     deleteRecord: record =>
       syncQueue.submitChange({ resource, companyId, record, isDeletion: true }),
   };
