@@ -32,7 +32,11 @@ export function createFakeGateway(publicUrl) {
     },
 
     async createCheckoutUrl(checkout) {
- if (gateway.failsToCreateCheckouts) { throw new Error('createCheckoutUrl rejected because failsToCreateCheckouts is true'); }
+      if (gateway.failsToCreateCheckouts) {
+        throw new Error(
+          'createCheckoutUrl rejected because failsToCreateCheckouts is true',
+        );
+      }
       return `${publicUrl}/gateway/checkout?${new URLSearchParams({ ...checkout, ref: randomUUID() })}`;
     },
 
