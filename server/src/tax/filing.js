@@ -1,5 +1,5 @@
 import { corporateTaxInputsSchema } from '@marsa/domain/taxForms';
-import { getFilingErrorCode, hasPeriodEnded } from '@marsa/domain/taxPeriods';
+import { getFilingErrorCode } from '@marsa/domain/taxPeriods';
 import { getNetVat } from '@marsa/domain/vatReturn';
 import { requireValidInput } from '../http/contract.js';
 import { createRuleError } from '../http/errors.js';
@@ -100,9 +100,6 @@ export async function markFiledElsewhere(scope) {
   }
   if (scope.period.status !== 'open') {
     throw createPeriodError('tax_period_not_open', scope.period);
-  }
-  if (!hasPeriodEnded(scope.period, scope.currentDate)) {
-    throw createPeriodError('tax_period_not_ended', scope.period);
   }
   await storeReturn(scope, await calculateReturn(scope), { status: 'filed' });
 }

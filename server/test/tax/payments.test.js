@@ -119,7 +119,7 @@ test('keeps a period with a payment filed', async () => {
   );
 });
 
-test('refuses to mark a period that has not ended as filed elsewhere', async () => {
+test('marks a period that has not ended as filed elsewhere', async () => {
   const owner = await server.createOwner();
   const [, currentQuarter] = await listTaxPeriods(owner, 'vat');
 
@@ -127,5 +127,5 @@ test('refuses to mark a period that has not ended as filed elsewhere', async () 
     `/tax-periods/${currentQuarter.id}/filed-elsewhere`,
   );
 
-  assert.equal(response.body.code, 'tax_period_not_ended');
+  assert.equal(response.body.status, 'filed');
 });

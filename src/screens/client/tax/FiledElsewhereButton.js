@@ -8,9 +8,9 @@ import {
   useUnmarkFiledElsewhere,
 } from '../../../hooks/useTax';
 
-/** Marks an ended period as filed outside Marsa, or undoes that. */
+/** Marks an open period as filed outside Marsa, or undoes that. */
 export default function FiledElsewhereButton({
-  summary: { id, status, caseId, filingErrorCode },
+  summary: { id, status, caseId },
 }) {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
@@ -19,7 +19,7 @@ export default function FiledElsewhereButton({
     mark: useMarkFiledElsewhere(),
     unmark: useUnmarkFiledElsewhere(),
   };
-  if (!isOwner || caseId || filingErrorCode === 'tax_period_not_ended') {
+  if (!isOwner || caseId) {
     return null;
   }
   const actionName = status === 'open' ? 'mark' : 'unmark';
