@@ -12,11 +12,11 @@ async function createParties(backend, companyFields) {
   return { owner, advisor: scopeToCompany(advisor, owner.company) };
 }
 
-async function writeQuestion(phone, owner) {
+async function writeQuestion(phone, owner, question = QUESTION) {
   await phone.open(owner);
   await phone.openTab('Support');
   await phone.press('New question');
-  await phone.fill('Write a message', QUESTION);
+  await phone.fill('Write a message', question);
 }
 
 test('a question and its answer appear live on both phones, with read marks', async ({
@@ -29,10 +29,12 @@ test('a question and its answer appear live on both phones, with read marks', as
   const [ownerPhone, advisorPhone] = [await createPhone(), await createPhone()];
   await advisorPhone.open(advisor.root);
   await advisorPhone.openTab('Messages');
-  await writeQuestion(ownerPhone, owner);
+  // Unique, because the advisor's list also holds the threads of other tests.
+  const question = 'Can I claim the VAT on a client lunch?';
+  await writeQuestion(ownerPhone, owner, question);
 
   await ownerPhone.press('Send');
-  await advisorPhone.pressText(QUESTION);
+  await advisorPhone.pressText(question);
   await expect(ownerPhone.getText(/· Read$/)).toBeVisible();
   await advisorPhone.fill('Write a message', 'No, not on entertainment.');
   await advisorPhone.press('Send');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { readBody } from '../../dev/actors.js';
 import {
   encodeUrlValue,
   listBadValues,
@@ -175,7 +176,12 @@ test('refuses a field named "constructor"', async () => {
 
 test('lists the tax periods of a licence that is issued on the last valid date', async () => {
   const owner = await server.createOwner();
-  await owner.patch('', { licenceIssueDate: '2099-12-31' });
+  await readBody(
+    owner.patch('', {
+      licenceIssueDate: '2099-12-31',
+      licenceExpiry: '2099-12-31',
+    }),
+  );
 
   const { body } = await owner.get('/tax-periods');
 
